@@ -1,0 +1,8 @@
+import type { Repository } from '../db/repository'
+import type { Services } from '../services/services'
+
+/** The first parameter of every action. One instance lives as long as the app's process. */
+export interface ActionContext {
+    repository: Repository
+    services: Services
+}

@@ -1,0 +1,4 @@
+export const MAX_ACTIVITY_NAME_LENGTH = 40
+export const MAX_NOTE_LENGTH = 2000
+export const MAX_REMINDER_LABEL_LENGTH = 40
+export const MAX_EXPORT_NAME_LENGTH = 80

@@ -1,0 +1,22 @@
+// i18next selects plural forms with Intl.PluralRules, which Hermes lacks.
+import 'intl-pluralrules'
+import { createInstance } from 'i18next'
+import { de } from './locales/de'
+import { en } from './locales/en'
+
+declare module 'i18next' {
+    interface CustomTypeOptions {
+        resources: { translation: typeof en }
+    }
+}
+
+export const i18n = createInstance()
+
+void i18n.init({
+    resources: { en: { translation: en }, de: { translation: de } },
+    lng: 'en',
+    fallbackLng: 'en',
+    initAsync: false,
+    // The result is rendered as text, never as HTML.
+    interpolation: { escapeValue: false },
+})

@@ -1,0 +1,4 @@
+import type { entries as english } from '../en/entries'
+import type { Translation } from '../translation'
+
+export const entries: Translation<typeof english> = {}

@@ -1,0 +1,4 @@
+export interface Haptics {
+    /** Confirms a clock action. It never fails. */
+    playConfirmation(): void
+}
