@@ -1,0 +1,9 @@
+import type { ReminderKind, TimeEntry } from '../domain/types'
+
+/** A question that the Clock screen shows as a dialog. */
+export type ClockPrompt =
+    | { kind: 'reminder'; reminderKind: ReminderKind }
+    /** Whether to end `entry`, which ends in the future, and clock in to `activityId`. */
+    | { kind: 'futureEntry'; entry: TimeEntry; activityId: string }
+    /** When the user finished the open entry, which has run for over 16 hours. */
+    | { kind: 'overlongEntry' }
