@@ -15,16 +15,15 @@ export class DatabaseTooNewError extends Error {
 }
 
 /** Configures the connection and upgrades the schema. A newer database is rejected before any write. */
-export async function prepareDatabase(
-    database: Database,
-    migrations = MIGRATIONS,
-): Promise<void> {
+export async function prepareDatabase(database: Database, migrations = MIGRATIONS): Promise<void> {
     const version = await selectValue<number>(database, 'PRAGMA user_version')
     if (version > migrations.length) throw new DatabaseTooNewError(version, migrations.length)
 
     // synchronous = FULL keeps an acknowledged write through a power loss.
+    // journal_size_limit shrinks the write-ahead log again after a restore or an import.
     await database.execAsync(`
         PRAGMA journal_mode = WAL;
+        PRAGMA journal_size_limit = 4194304;
         PRAGMA synchronous = FULL;
         PRAGMA foreign_keys = ON;
         PRAGMA secure_delete = ON;

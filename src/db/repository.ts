@@ -1,8 +1,14 @@
 import { Mutex } from 'async-mutex'
 import type { Database } from './database'
 import { prepareDatabase } from './migrations'
-import { runInTransaction } from './sql'
-import { createTables, type Queries, type TableName, type Transaction } from './tables'
+import { runInTransaction, selectValue } from './sql'
+import {
+    createTables,
+    USER_DATA_TABLES,
+    type Queries,
+    type TableName,
+    type Transaction,
+} from './tables'
 
 export type ChangeListener = (changedTables: ReadonlySet<TableName>) => void
 
@@ -14,6 +20,8 @@ export interface Repository extends Queries {
     runTransaction<Result>(callback: (transaction: Transaction) => Promise<Result>): Promise<Result>
     /** Calls `listener` after each commit that wrote. Returns the function that unsubscribes. */
     subscribe(listener: ChangeListener): () => void
+    /** A counter that every commit to the user's data increments. It is never reset. */
+    getDataRevision(): Promise<number>
     /** Removes the remains of deleted rows from the database file and its write-ahead log. */
     purgeDeletedData(): Promise<void>
 }
@@ -54,7 +62,16 @@ export async function openRepository(database: Database): Promise<Repository> {
                 observeWrites(database, () => changedTables.add(table)),
             )
             const result = await mutex.runExclusive(() =>
-                runInTransaction(database, () => callback(transaction)),
+                runInTransaction(database, async () => {
+                    const callbackResult = await callback(transaction)
+                    if (USER_DATA_TABLES.some((table) => changedTables.has(table))) {
+                        await database.runAsync(
+                            'UPDATE dataRevision SET revision = revision + 1',
+                            [],
+                        )
+                    }
+                    return callbackResult
+                }),
             )
             if (changedTables.size > 0) {
                 for (const listener of listeners) listener(changedTables)
@@ -65,6 +82,8 @@ export async function openRepository(database: Database): Promise<Repository> {
             listeners.add(listener)
             return () => listeners.delete(listener)
         },
+        getDataRevision: () =>
+            selectValue<number>(serializedDatabase, 'SELECT revision FROM dataRevision'),
         purgeDeletedData: () =>
             serializedDatabase.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE);'),
     }

@@ -3,7 +3,7 @@ CREATE TABLE activities (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL CHECK (length(name) BETWEEN 1 AND 40),
     foldedName TEXT NOT NULL UNIQUE,
-    color TEXT NOT NULL CHECK (length(color) = 7 AND color LIKE '#%'),
+    color TEXT NOT NULL CHECK (length(color) = 7 AND color GLOB '#*' AND color NOT GLOB '#*[^0-9A-Fa-f]*'),
     archived INTEGER NOT NULL CHECK (archived IN (0, 1)),
     isIncludedInTarget INTEGER NOT NULL CHECK (isIncludedInTarget IN (0, 1)),
     createdAt INTEGER NOT NULL
@@ -12,8 +12,9 @@ CREATE TABLE activities (
 CREATE TABLE entries (
     id TEXT PRIMARY KEY,
     activityId TEXT NOT NULL REFERENCES activities (id),
-    startAt INTEGER NOT NULL,
-    endAt INTEGER CHECK (endAt >= startAt),
+    -- The years 1000 to 9999, whose local dates have the form YYYY-MM-DD in every time zone.
+    startAt INTEGER NOT NULL CHECK (startAt BETWEEN -30610137600000 AND 253402128000000),
+    endAt INTEGER CHECK (endAt BETWEEN startAt AND 253402128000000),
     status TEXT NOT NULL CHECK (status = iif(endAt IS NULL, 'open', 'closed')),
     source TEXT NOT NULL CHECK (source IN ('live', 'manual')),
     note TEXT CHECK (length(note) <= 2000),
@@ -96,4 +97,16 @@ CREATE TABLE deviceState (
     name TEXT PRIMARY KEY,
     value TEXT NOT NULL CHECK (json_valid(value))
 ) STRICT;
+
+CREATE TABLE replacedData (
+    chunkIndex INTEGER PRIMARY KEY,
+    text TEXT NOT NULL
+) STRICT;
+
+CREATE TABLE dataRevision (
+    id INTEGER PRIMARY KEY CHECK (id = 1),
+    revision INTEGER NOT NULL
+) STRICT;
+
+INSERT INTO dataRevision (id, revision) VALUES (1, 0);
 `

@@ -13,6 +13,11 @@ import {
 import { createEntryTable, type EntryQueries, type EntryTable } from './entryTable'
 import { createPayRateTable, type PayRateQueries, type PayRateTable } from './payRateTable'
 import { createReminderTable, type ReminderQueries, type ReminderTable } from './reminderTable'
+import {
+    createReplacedDataTable,
+    type ReplacedDataQueries,
+    type ReplacedDataTable,
+} from './replacedDataTable'
 import { createSettingsTable, type SettingsQueries, type SettingsTable } from './settingsTable'
 
 /** Read access, inside or outside a transaction. */
@@ -24,6 +29,7 @@ export interface Queries {
     dailyTargets: DailyTargetQueries
     settings: SettingsQueries
     deviceState: DeviceStateQueries
+    replacedData: ReplacedDataQueries
 }
 
 export type TableName = keyof Queries
@@ -37,13 +43,15 @@ export interface Transaction extends Queries {
     dailyTargets: DailyTargetTable
     settings: SettingsTable
     deviceState: DeviceStateTable
+    replacedData: ReplacedDataTable
+    /** Empties the tables that a backup holds. */
+    deleteUserData(): Promise<void>
     /** Empties every table. */
     deleteAllRows(): Promise<void>
 }
 
-// A table comes before the tables that it references.
-const DELETION_ORDER: readonly TableName[] = [
-    'deviceState',
+/** The tables that a backup holds. A table comes before the tables that it references. */
+export const USER_DATA_TABLES: readonly TableName[] = [
     'settings',
     'dailyTargets',
     'payRates',
@@ -53,6 +61,10 @@ const DELETION_ORDER: readonly TableName[] = [
 ]
 
 export function createTables(getDatabase: (table: TableName) => Database): Transaction {
+    async function deleteRows(tables: readonly TableName[]): Promise<void> {
+        for (const table of tables) await getDatabase(table).runAsync(`DELETE FROM ${table}`, [])
+    }
+
     return {
         activities: createActivityTable(getDatabase('activities')),
         entries: createEntryTable(getDatabase('entries')),
@@ -61,10 +73,8 @@ export function createTables(getDatabase: (table: TableName) => Database): Trans
         dailyTargets: createDailyTargetTable(getDatabase('dailyTargets')),
         settings: createSettingsTable(getDatabase('settings')),
         deviceState: createDeviceStateTable(getDatabase('deviceState')),
-        async deleteAllRows() {
-            for (const table of DELETION_ORDER) {
-                await getDatabase(table).runAsync(`DELETE FROM ${table}`, [])
-            }
-        },
+        replacedData: createReplacedDataTable(getDatabase('replacedData')),
+        deleteUserData: () => deleteRows(USER_DATA_TABLES),
+        deleteAllRows: () => deleteRows([...USER_DATA_TABLES, 'deviceState', 'replacedData']),
     }
 }
