@@ -1,0 +1,22 @@
+import { registerRootComponent } from 'expo'
+import { useDeviceStore, type DeviceState } from './fakes/deviceStore'
+import { leaveAndReturn } from './fakes/lifecycle'
+import './panel/panel.css'
+import { PreviewRoot } from './PreviewRoot'
+import { createPreviewServices } from './previewServices'
+
+/** What end-to-end tests can call in the page. */
+interface PreviewHandle {
+    setDevice(changes: Partial<DeviceState>): void
+    leaveAndReturn(): void
+}
+
+declare global {
+    var hourmarkPreview: PreviewHandle
+}
+
+globalThis.hourmarkPreview = { setDevice: useDeviceStore.setState, leaveAndReturn }
+
+const services = createPreviewServices()
+
+registerRootComponent(() => <PreviewRoot services={services} />)

@@ -1,0 +1,33 @@
+import { defineConfig } from '@playwright/test'
+import { LAUNCH_OPTIONS } from './e2e/support/browser'
+
+const PREVIEW_URL = 'http://localhost:8081'
+
+export default defineConfig({
+    testDir: 'e2e',
+    testIgnore: 'screenshots/**',
+    // Each run empties its output directory, so concurrent runs need one each.
+    outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
+    // The first page load waits for Metro to compile the app.
+    timeout: 240_000,
+    expect: { timeout: 20_000 },
+    workers: process.env.CI ? 2 : 1,
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    use: {
+        baseURL: PREVIEW_URL,
+        launchOptions: LAUNCH_OPTIONS,
+        actionTimeout: 20_000,
+        viewport: { width: 390, height: 844 },
+        locale: 'en-US',
+        timezoneId: 'America/New_York',
+        reducedMotion: 'reduce',
+        screenshot: 'only-on-failure',
+    },
+    webServer: {
+        command: 'npm run dev -- --localhost --port 8081',
+        url: `${PREVIEW_URL}/status`,
+        reuseExistingServer: true,
+        timeout: 120_000,
+    },
+})

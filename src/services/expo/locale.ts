@@ -1,0 +1,23 @@
+import { getCalendars, getLocales, Weekday } from 'expo-localization'
+import type { LocaleProvider } from '../locale'
+
+export function createExpoLocaleProvider(): LocaleProvider {
+    return {
+        getLocale() {
+            const locales = getLocales()
+            const { languageCode, languageScriptCode, regionCode, currencyCode } = locales[0]
+            const [calendar] = getCalendars()
+            return {
+                // The library's `languageTag` has the language's region, which can differ from the device's.
+                languageTag: [languageCode ?? 'en', languageScriptCode, regionCode]
+                    .filter(Boolean)
+                    .join('-'),
+                languageCodes: locales.flatMap((locale) => locale.languageCode ?? []),
+                currencyCode,
+                is24HourClock: calendar.uses24hourClock ?? true,
+                isSundayFirstWeekday: calendar.firstWeekday === Weekday.SUNDAY,
+                timeZone: calendar.timeZone ?? 'UTC',
+            }
+        },
+    }
+}
