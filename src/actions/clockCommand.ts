@@ -1,3 +1,4 @@
+import { recordEarlierClockIn, recordEarlierClockOut } from './clockBackdating'
 import {
     recordClockIn,
     recordClockOut,
@@ -15,6 +16,8 @@ export type ClockCommand =
     | { kind: 'clockOut' }
     | { kind: 'startBreak' }
     | { kind: 'switchActivity'; activityId: string }
+    | { kind: 'clockInEarlier'; startAt: number; activityId?: string }
+    | { kind: 'clockOutEarlier'; endAt: number }
     /** Clocks out if an entry is open, else clocks in or resumes. */
     | { kind: 'toggle' }
 
@@ -34,6 +37,10 @@ export async function runClockCommand(
             return startBreak(context)
         case 'switchActivity':
             return switchActivity(context, command.activityId)
+        case 'clockInEarlier':
+            return recordEarlierClockIn(context, command)
+        case 'clockOutEarlier':
+            return recordEarlierClockOut(context, command.endAt)
         case 'toggle': {
             const openEntry = await context.repository.entries.getOpen()
             return openEntry === null ? recordClockIn(context) : recordClockOut(context)

@@ -1,3 +1,4 @@
+import type { EntryTimeError } from '../domain/entryValidation'
 import type { TimeEntry } from '../domain/types'
 
 /** A command that changed the clock state. `entry` is the entry that it opened or, failing that, closed. */
@@ -23,6 +24,7 @@ export type ClockRefusal =
     | { kind: 'refused'; reason: ClockRefusalReason }
     /** `entry` ends in the future. Clocking in to `activityId` succeeds with `shouldEndFutureEntry`. */
     | { kind: 'overlapsFutureEntry'; entry: TimeEntry; activityId: string }
+    | { kind: 'invalidTime'; error: EntryTimeError | { kind: 'endInFuture' } }
 
 export type ClockResult = ClockChange | ClockRefusal
 

@@ -3,7 +3,7 @@ import type { Transaction } from '../db/tables'
 import { getClockState, isOverlong, type ClockState } from '../domain/clockState'
 import { createEntry } from '../domain/entry'
 import type { EndReason, LocationStatus, Settings, TimeEntry } from '../domain/types'
-import { createRefusal, type ClockChange, type ClockRefusal } from './clockResult'
+import { createRefusal, type ClockChange, type ClockResult } from './clockResult'
 import { findCurrentEntry } from './clockState'
 import type { ActionContext } from './context'
 import { captureLocation, type StampTarget } from './locationCapture'
@@ -105,10 +105,10 @@ async function createClockTransaction(
  * Runs `callback` under the rules that all clock actions share: a double tap is refused, a typed note
  * is stored, and the location is requested after the commit without being awaited.
  */
-export async function runClockTransaction<Result extends { kind: string }>(
+export async function runClockTransaction(
     context: ActionContext,
-    callback: (clock: ClockTransaction) => Promise<Result>,
-): Promise<Result | ClockRefusal> {
+    callback: (clock: ClockTransaction) => Promise<ClockResult>,
+): Promise<ClockResult> {
     const tapAt = context.services.getNowMs()
     const stampTargets: StampTarget[] = []
 

@@ -77,7 +77,7 @@ export function resumeWork(context: ActionContext, input: ClockInInput = {}): Pr
 
 /** On a break, this ends the shift where the break began. */
 export function recordClockOut(context: ActionContext): Promise<ClockResult> {
-    return runClockTransaction<ClockResult>(context, async (clock) => {
+    return runClockTransaction(context, async (clock) => {
         const { state } = clock
         if (state.kind === 'out') return createRefusal('notClockedIn')
         if (state.kind === 'onBreak') {
@@ -90,7 +90,7 @@ export function recordClockOut(context: ActionContext): Promise<ClockResult> {
 }
 
 export function startBreak(context: ActionContext): Promise<ClockResult> {
-    return runClockTransaction<ClockResult>(context, async ({ state, closeEntry }) => {
+    return runClockTransaction(context, async ({ state, closeEntry }) => {
         if (state.kind === 'out') return createRefusal('notClockedIn')
         if (state.kind === 'onBreak') return createRefusal('alreadyOnBreak')
         const closure = await closeEntry(state.entry, 'break')
@@ -100,7 +100,7 @@ export function startBreak(context: ActionContext): Promise<ClockResult> {
 
 /** Closes the open entry and opens one for `activityId` at the same instant. */
 export function switchActivity(context: ActionContext, activityId: string): Promise<ClockResult> {
-    return runClockTransaction<ClockResult>(context, async (clock) => {
+    return runClockTransaction(context, async (clock) => {
         const { state } = clock
         if (state.kind !== 'in') return createRefusal('notClockedIn')
         if (state.entry.activityId === activityId) return createRefusal('sameActivity')
