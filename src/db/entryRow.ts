@@ -26,6 +26,8 @@ export const ENTRY_COLUMNS = [
     'updatedAt',
 ] as const
 
+export const SPAN_COLUMNS = ['activityId', 'startAt', 'endAt', 'endReason'] as const
+
 export const SELECT_ENTRIES = `SELECT ${ENTRY_COLUMNS.join(', ')} FROM entries`
 
 /** Runs a query that returns `ENTRY_COLUMNS`. */

@@ -1,3 +1,5 @@
+import { MAX_ACTIVITY_NAME_LENGTH } from './limits'
+import { foldCase } from './text'
 import type { Activity } from './types'
 
 /** Each has a contrast of at least 3:1 on the light and the dark cards. */
@@ -44,4 +46,27 @@ export function getDefaultActivity(
         activeActivities[0] ??
         null
     )
+}
+
+export type ActivityNameError = 'empty' | 'tooLong' | 'duplicate' | 'duplicateOfArchived'
+
+export function normalizeActivityName(text: string): string {
+    return text.trim().replace(/\s+/g, ' ')
+}
+
+/** `activityId` is the activity that gets the name, or null for a new one. */
+export function validateActivityName(
+    text: string,
+    activityId: string | null,
+    activities: readonly Activity[],
+): ActivityNameError | null {
+    const name = normalizeActivityName(text)
+    if (name === '') return 'empty'
+    if (name.length > MAX_ACTIVITY_NAME_LENGTH) return 'tooLong'
+
+    const duplicate = activities.find(
+        (activity) => activity.id !== activityId && foldCase(activity.name) === foldCase(name),
+    )
+    if (!duplicate) return null
+    return duplicate.archived ? 'duplicateOfArchived' : 'duplicate'
 }
