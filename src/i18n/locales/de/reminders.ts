@@ -1,4 +1,87 @@
 import type { reminders as english } from '../en/reminders'
 import type { Translation } from '../translation'
 
-export const reminders: Translation<typeof english> = {}
+export const reminders: Translation<typeof english> = {
+    add: 'Erinnerung hinzufügen',
+    empty: {
+        title: 'Noch keine Erinnerungen',
+        message: 'Lass dich per Mitteilung oder Wecker ans Ein- und Ausstempeln erinnern.',
+    },
+    delivery: { alarm: 'Wecker', notification: 'Mitteilung' },
+    toggle: '{{label}} um {{time}}',
+    editHint: 'Öffnet die Erinnerung zum Bearbeiten',
+    next: {
+        today: 'Nächste: heute um {{time}}',
+        tomorrow: 'Nächste: morgen um {{time}}',
+        later: 'Nächste: {{date}} um {{time}}',
+    },
+    notScheduled: 'Dein Handy hat diese Erinnerung nicht angenommen. Sie wird nicht ausgelöst.',
+    syncFailed:
+        'Eine Erinnerung oder Mitteilung ließ sich nicht einrichten. Sieh unter „Erinnerungen“ nach.',
+    limitExceeded:
+        'Dein Handy speichert {{maxCount}} anstehende Mitteilungen, nötig wären {{requiredCount}}. Jeder Tag einer Erinnerung zählt einzeln. Entferne Tage oder schalte eine Erinnerung aus.',
+    permission: {
+        denied: 'Mitteilungen sind ausgeschaltet, daher erreichen dich keine Erinnerungen.',
+        undetermined:
+            'Hourmark braucht deine Erlaubnis, um Erinnerungen und deinen Stempelstatus zu zeigen.',
+        allow: 'Mitteilungen erlauben',
+        inexact: 'Erinnerungen können sich verspäten, bis du „Wecker und Erinnerungen“ erlaubst.',
+        allowExact: 'Genaue Wecker erlauben',
+        failed: 'Die Berechtigung ließ sich nicht anfragen. Ändere sie in den Einstellungen deines Handys.',
+    },
+    editor: {
+        newTitle: 'Neue Erinnerung',
+        editTitle: 'Erinnerung',
+        time: 'Uhrzeit',
+        label: 'Bezeichnung (optional)',
+        weekdays: 'Wiederholen am',
+        kind: 'Erinnere mich ans',
+        delivery: 'Zustellen als',
+        deliveryHint: {
+            alarm: 'Klingelt mit einem Weckton, den du kaum überhörst.',
+            notification: 'Kommt an wie jede andere Mitteilung.',
+        },
+        isOff: 'Diese Erinnerung ist ausgeschaltet.',
+        errors: {
+            noWeekday: 'Wähle mindestens einen Tag.',
+            labelTooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
+        },
+        delete: 'Erinnerung löschen',
+        deleteTitle: 'Diese Erinnerung löschen?',
+        deleteMessage: 'Sie wird nicht mehr ausgelöst. Das lässt sich nicht rückgängig machen.',
+        notFoundTitle: 'Diese Erinnerung gibt es nicht mehr',
+        notFoundMessage: 'Sie wurde gelöscht. Unter „Erinnerungen“ kannst du eine neue anlegen.',
+    },
+    alerts: {
+        title: 'Stempelhinweise',
+        summary: 'Statusmitteilung, lange Schichten und Pausen',
+        statusSection: 'Während du eingestempelt bist',
+        status: 'Statusmitteilung',
+        statusHint: 'Lautlos, mit Tasten für Ausstempeln und Pause',
+        oneOffSection: 'Einmalig erinnern',
+        shift: 'Nach Arbeitszeit',
+        break: 'Nach Pausenzeit',
+        hint: 'Als Arbeitszeit zählt deine ganze Schicht ohne Pausen. Eine Erinnerung entfällt, wenn du ausstempelst, Pause machst oder weiterarbeitest.',
+    },
+    duration: {
+        minutes: '{{minutes}} Min.',
+        hours: '{{hours}} Std.',
+        hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
+    },
+    channels: { alarm: 'Wecker', notification: 'Erinnerungen', status: 'Stempelstatus' },
+    buttons: { startBreak: 'Pause', resume: 'Fortsetzen', snooze: 'In {{minutes}} Min. erneut' },
+    notification: {
+        clockIn: 'Zeit zum Einstempeln',
+        clockOut: 'Zeit zum Ausstempeln',
+        shiftTitle: 'Arbeitest du noch?',
+        shiftBody: 'Du hast in dieser Schicht {{duration}} gearbeitet.',
+        breakTitle: 'Zurück aus der Pause?',
+        breakBody: 'Du bist seit {{duration}} in der Pause.',
+    },
+    status: { in: 'Eingestempelt', onBreak: 'In der Pause', body: '{{activity}}, seit {{start}}' },
+    snooze: {
+        snoozed: 'Du wirst um {{time}} erneut erinnert',
+        obsolete: 'Nicht verschoben: Diese Erinnerung ist aus oder gilt nicht mehr.',
+        limitExceeded: 'Nicht verschoben: Dein Handy speichert keine weiteren Mitteilungen.',
+    },
+}
