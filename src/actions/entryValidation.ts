@@ -7,11 +7,11 @@ import {
 } from '../domain/entryValidation'
 
 /** `queries` is the transaction before a write, or the repository while a form is being filled. */
-export async function validateEntryTimes(
+export async function validateEntryTimes<EndAt extends number | null>(
     queries: Queries,
-    proposal: TimeProposal,
+    proposal: TimeProposal<EndAt>,
     nowMs: number,
-): Promise<TimeValidation> {
+): Promise<TimeValidation<EndAt>> {
     const entries = await queries.entries.listInRange(getNeighborRange(proposal, nowMs))
     return checkEntryTimes(proposal, entries, nowMs)
 }

@@ -5,9 +5,11 @@ import type { TimeEntry, TimeRange } from './types'
 /** A null `endAt` stands for the open entry. */
 export type EntryTimes = Pick<TimeEntry, 'startAt' | 'endAt'>
 
-type StoredTimes = Pick<TimeEntry, 'id' | 'startAt' | 'endAt'>
+export type StoredTimes = Pick<TimeEntry, 'id' | 'startAt' | 'endAt'>
 
-export interface TimeProposal extends EntryTimes {
+export interface TimeProposal<EndAt extends number | null = number | null> {
+    startAt: number
+    endAt: EndAt
     source: TimeEntry['source']
     /** The stored entry that these times replace. It is no neighbour, and a time equal to its own is not snapped. */
     editedEntry?: StoredTimes
@@ -20,8 +22,9 @@ export type EntryTimeError =
     | { kind: 'overlap'; otherStartAt: number }
 
 /** A valid result has the instants to store, which differ from the proposed ones after snapping. */
-export type TimeValidation =
-    ({ status: 'valid' } & EntryTimes) | { status: 'invalid'; error: EntryTimeError }
+export type TimeValidation<EndAt = number | null> =
+    | { status: 'valid'; startAt: number; endAt: EndAt | number }
+    | { status: 'invalid'; error: EntryTimeError }
 
 const MAX_MANUAL_DURATION_MS = DAY_MS
 
@@ -61,7 +64,10 @@ function isInMinute(instantMs: number, minuteStartMs: number): boolean {
 }
 
 /** A typed time has no seconds, so 11:00 next to an entry that ended at 11:00:29 means 11:00:29. */
-function snapToNeighbors(proposal: TimeProposal, neighbors: readonly EntryTimes[]): EntryTimes {
+function snapToNeighbors<EndAt extends number | null>(
+    proposal: TimeProposal<EndAt>,
+    neighbors: readonly EntryTimes[],
+): TimeProposal<EndAt | number> {
     const { startAt, endAt, editedEntry } = proposal
     const touchingEnds = neighbors
         .flatMap((neighbor) => neighbor.endAt ?? [])
@@ -73,17 +79,18 @@ function snapToNeighbors(proposal: TimeProposal, neighbors: readonly EntryTimes[
     const shouldSnapStart = startAt !== editedEntry?.startAt && touchingEnds.length > 0
     const shouldSnapEnd = endAt !== editedEntry?.endAt && touchingStarts.length > 0
     return {
+        ...proposal,
         startAt: shouldSnapStart ? Math.max(...touchingEnds) : startAt,
         endAt: shouldSnapEnd ? Math.min(...touchingStarts) : endAt,
     }
 }
 
 /** Checks `proposal` against `entries`, which must include those in `getNeighborRange`, oldest first. */
-export function checkEntryTimes(
-    proposal: TimeProposal,
+export function checkEntryTimes<EndAt extends number | null>(
+    proposal: TimeProposal<EndAt>,
     entries: readonly StoredTimes[],
     nowMs: number,
-): TimeValidation {
+): TimeValidation<EndAt> {
     const rangeError = findRangeError(proposal, nowMs)
     if (rangeError) return { status: 'invalid', error: rangeError }
 
