@@ -1,1 +1,99 @@
-export const backup = {}
+export const backup = {
+    title: 'Back up',
+    shareTitle: 'Save your Hourmark backup',
+    lastBackup: {
+        never: 'No backup file made yet',
+        today: 'Last backup file made today',
+        yesterday: 'Last backup file made yesterday',
+        daysAgo: 'Last backup file made {{dayCount}} days ago',
+    },
+    intro: 'Your hours are only on this phone. Keep a backup file somewhere else, in case the phone is lost.',
+    privacy:
+        'The file holds everything, including private notes and locations, and is not encrypted.',
+    create: 'Make backup file',
+    creating: 'Making the backup file',
+    createFailed: 'Couldn’t make the backup file. Try again.',
+    automatic: {
+        section: 'Automatic backup',
+        toggle: 'Back up automatically',
+        description:
+            'After each clock-out, and when you leave the app with changes. Keeps the last 7 days.',
+        directory: 'Folder',
+        unnamedDirectory: 'The folder that you picked',
+        pickDirectory: 'Pick folder',
+        failed: 'Automatic backup failed',
+        failure: {
+            storageFull:
+                'Automatic backup failed because the storage is full. Your earlier backup files are untouched. Free up some space and try again.',
+            writeFailed:
+                'Automatic backup couldn’t write to its folder. Your earlier backup files are untouched. Pick the folder again, or another one.',
+        },
+    },
+    restore: {
+        section: 'Restore',
+        fromFile: 'Restore from a file',
+        fromFileDescription: 'See what the file holds before anything changes',
+        undo: 'Bring back replaced data',
+        undoDescription_one: '{{count}} entry, replaced {{time}}',
+        undoDescription_other: '{{count}} entries, replaced {{time}}',
+        checking: 'Checking the backup',
+        restoring: 'Restoring',
+        readFailed: 'Couldn’t read that file, so nothing was changed. Try again.',
+        done: 'Backup restored',
+        undone: 'Replaced data brought back',
+        doneWithoutReminders:
+            'Your data is restored, but reminders couldn’t be scheduled. Reopen Hourmark to try again.',
+    },
+    preview: {
+        title: 'Restore this backup?',
+        undoTitle: 'Bring back this data?',
+        createdAt: 'Saved {{time}}',
+        current: 'Now',
+        restored: 'After',
+        rowLabel: '{{label}}: now {{current}}, afterwards {{restored}}',
+        entryCount: 'Entries',
+        activityCount: 'Activities',
+        reminderCount: 'Reminders',
+        payRateCount: 'Pay rates',
+        dailyTargetCount: 'Daily targets',
+        firstStartAt: 'First entry',
+        lastStartAt: 'Last entry',
+        newerEntries_one: '{{count}} entry on this phone is newer and will be replaced too.',
+        newerEntries_other: '{{count}} entries on this phone are newer and will be replaced too.',
+        openEntry: 'You were clocked in when it was saved, so that entry will be running again.',
+        explanation:
+            'It replaces everything on this phone, settings included. You can bring the replaced data back until the next restore or “Delete all data”.',
+        confirm: 'Replace',
+    },
+    refusal: {
+        title: 'Can’t restore this file',
+        unchanged: 'Nothing on this phone was changed.',
+        tooLarge: 'The file is larger than {{megabytes}} MB, the most that Hourmark can read.',
+        notUtf8:
+            'The file is not UTF-8 text, so it is not a Hourmark backup or another app has changed it. Pick the original backup file.',
+        empty: 'The file is empty. It may not have finished saving or downloading.',
+        foreign:
+            'The file is not a Hourmark backup. Look for one whose name starts with “hourmark-backup”.',
+        truncated:
+            'The backup is incomplete: its end is missing. Copy or download it again, or pick an earlier one.',
+        malformed: 'The backup is damaged and can’t be read. Pick another copy or an earlier one.',
+        newer: 'The backup was made by a newer version of Hourmark. Update the app, then try again.',
+        invalidValue: 'The backup is damaged: a value is missing or not allowed ({{path}}).',
+        duplicate: 'The backup is inconsistent: something is in it twice ({{path}}).',
+        unknownActivity:
+            'The backup is inconsistent: it refers to an activity that it does not contain ({{path}}).',
+        secondOpenEntry:
+            'The backup is inconsistent: more than one entry is in progress ({{path}}).',
+    },
+    path: {
+        item: 'no. {{itemNumber}}',
+        version: 'version',
+        createdAt: 'creation time',
+        settings: 'settings',
+        activities: 'activities',
+        entries: 'entries',
+        reminders: 'reminders',
+        payRates: 'pay rates',
+        dailyTargets: 'daily targets',
+    },
+} as const

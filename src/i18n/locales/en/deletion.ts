@@ -1,1 +1,21 @@
-export const deletion = {}
+export const deletion = {
+    title: 'Delete all data',
+    heading: 'This can’t be undone',
+    intro: 'Hourmark will be as it was when you installed it. This erases:',
+    items: {
+        entries: 'All entries, with their notes and locations',
+        activities: 'Activities, pay rates and daily targets',
+        reminders: 'Reminders and their notifications',
+        settings: 'Settings, and the data kept by a restore',
+    },
+    turnsOff: 'Automatic backup and automation links are turned off.',
+    backupsRemain: 'Backup files and exports that you saved elsewhere remain.',
+    backUpFirst: 'Back up first',
+    confirmationWord: 'DELETE',
+    confirmationLabel: 'Type {{word}} to confirm',
+    confirm: 'Delete everything',
+    deleting: 'Deleting all data',
+    done: 'All data deleted',
+    cleanupFailed:
+        'Your data is deleted, but some notifications or temporary files may remain. Delete again to remove them.',
+} as const
