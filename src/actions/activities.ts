@@ -5,8 +5,9 @@ import {
     validateActivityName,
     type ActivityNameError,
 } from '../domain/activity'
-import { getBreakMs } from '../domain/entry'
+import { getClockState } from '../domain/clockState'
 import type { Activity } from '../domain/types'
+import { findCurrentEntry } from './clockState'
 import type { ActionContext } from './context'
 
 export interface ActivityInput extends Pick<Activity, 'name' | 'color' | 'isIncludedInTarget'> {
@@ -25,10 +26,8 @@ export interface ActivityUsage {
 }
 
 async function findRunningActivityId(queries: Queries, nowMs: number): Promise<string | null> {
-    const openEntry = await queries.entries.getOpen()
-    if (openEntry) return openEntry.activityId
-    const latestEntry = await queries.entries.getLatest()
-    return latestEntry && getBreakMs(latestEntry, nowMs) !== null ? latestEntry.activityId : null
+    const state = getClockState(await findCurrentEntry(queries), nowMs)
+    return state.kind === 'out' ? null : state.entry.activityId
 }
 
 export async function loadActivityUsage({

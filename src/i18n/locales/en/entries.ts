@@ -1,1 +1,34 @@
-export const entries = {}
+export const entries = {
+    add: 'Add hours',
+    all: 'All',
+    search: 'Search',
+    searchField: 'Search notes and activities',
+    closeSearch: 'Close search',
+    jump: 'Jump to a date',
+    upToDate: 'Up to {{date}}',
+    backToLatest: 'Back to latest',
+    showNewer: 'Show newer entries',
+    continued: '{{duration}} of {{activity}}, started {{date}}',
+    row: {
+        times: '{{start}} – {{end}}',
+        now: 'now',
+        break: 'Break {{duration}}',
+        endsNextDay: 'ends next day',
+        endsOn: 'ends {{date}}',
+        startedOn: 'started {{date}}',
+        overlaps: 'overlaps',
+        hasLocation: 'has a location',
+        hasNote: 'has a note',
+        hasPrivateNote: 'has a private note',
+    },
+    empty: {
+        title: 'No hours yet — clock in to start',
+        message: 'Forgot to clock in? Add the hours with +.',
+    },
+    noResults: {
+        title: 'No matching entries',
+        message: 'Try other words, activities or dates.',
+        action: 'Show all entries',
+    },
+    nothingBefore: 'No entries on or before this date',
+} as const
