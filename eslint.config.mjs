@@ -21,7 +21,7 @@ const ALLOWED_IMPORTS = {
     screens: ['components', ...UI_BASE],
     components: UI_BASE,
     context: UI_BASE,
-    store: ['i18n', 'actions', 'services', 'domain'],
+    store: ['context', 'i18n', 'actions', 'services', 'domain'],
     theme: ['services', 'domain'],
     actions: ['i18n', 'db', 'services', 'formats', 'domain'],
     i18n: ['services', 'domain'],

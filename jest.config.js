@@ -1,6 +1,14 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset')
-
-const ESM_PACKAGES = ['standard-navigation', '@shopify/flash-list', 'color']
+// Packages that are published as ES modules or untranspiled source. Each is a name prefix.
+const TRANSFORMED_PACKAGES = [
+    'react-native',
+    '@react-native',
+    'expo',
+    '@expo',
+    'standard-navigation',
+    '@shopify/flash-list',
+    'color',
+    'csv-parse',
+]
 
 const commonOptions = {
     roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
@@ -16,9 +24,11 @@ function createDeviceProject(platform, testMatch) {
         testMatch,
         testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
         setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts', '<rootDir>/test/setup/device.ts'],
-        transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-            pattern.replace('(?!(', `(?!(${ESM_PACKAGES.join('|')}|`),
-        ),
+        transformIgnorePatterns: [
+            `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+            '/node_modules/react-native-reanimated/plugin/',
+            '/node_modules/@react-native/babel-preset/',
+        ],
     }
 }
 
@@ -36,6 +46,7 @@ module.exports = {
             displayName: 'node',
             testMatch: ['**/*.test.ts'],
             testPathIgnorePatterns: ['/src/services/expo/'],
+            transformIgnorePatterns: ['/node_modules/(?!csv-parse/)'],
             setupFilesAfterEnv: ['<rootDir>/test/setup/console.ts'],
         },
         createDeviceProject('android', ['**/*.test.tsx', ADAPTER_TESTS]),

@@ -69,7 +69,7 @@ export function createFakeServices(nowMs: number, database = openTestDatabase())
         location: createFakeLocationProvider(() => services.nowMs),
         palette: { getSystemPalette: () => null, setRootBackground: () => undefined },
         quickActions: createFakeQuickActions(),
-        scheduler: createFakeScheduler(),
+        scheduler: createFakeScheduler(() => services.nowMs),
         sharing: createFakeSharing(),
     }
     return services

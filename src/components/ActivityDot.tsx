@@ -1,0 +1,13 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+export function ActivityDot({
+    color,
+    size = 10,
+}: Readonly<{ color: string; size?: number }>): ReactNode {
+    return (
+        <View
+            style={{ width: size, height: size, borderRadius: size / 2, backgroundColor: color }}
+        />
+    )
+}

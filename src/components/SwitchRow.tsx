@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react'
+import { ListRow, type ListRowProps } from './ListRow'
+import { SwitchTrack } from './Switch'
+
+interface SwitchRowProps extends Pick<
+    ListRowProps,
+    'title' | 'description' | 'icon' | 'leading' | 'hasError' | 'isDisabled'
+> {
+    isOn: boolean
+    onChange: (isOn: boolean) => void
+}
+
+export function SwitchRow({ isOn, onChange, ...rowProps }: Readonly<SwitchRowProps>): ReactNode {
+    return (
+        <ListRow
+            {...rowProps}
+            toggle={{ role: 'switch', isChecked: isOn }}
+            trailing={<SwitchTrack isOn={isOn} />}
+            onPress={() => {
+                onChange(!isOn)
+            }}
+        />
+    )
+}

@@ -1,0 +1,96 @@
+import { useState, type ReactNode } from 'react'
+import { Keyboard } from 'react-native'
+import { TimePickerModal } from 'react-native-paper-dates'
+import { useLocalization } from '../context/localization'
+import { parseTimeOfDay } from '../domain/timeOfDay'
+import type { TimeOfDay } from '../domain/types'
+import { useAppTheme } from '../theme/theme'
+import type { FieldProps } from './FieldFrame'
+import { IconButton } from './IconButton'
+import { TextField } from './TextField'
+import { usePickerLocale } from './usePickerLocale'
+
+interface TimeFieldProps extends FieldProps {
+    value: TimeOfDay | null
+    /** Null while the text is empty or not a time. The field shows that error itself. */
+    onChange: (time: TimeOfDay | null) => void
+}
+
+const EXAMPLE_TIME = { hour: 17, minute: 30 }
+
+/** A time that is typed, or picked on a dial. */
+export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeFieldProps>): ReactNode {
+    const { t, formatter } = useLocalization()
+    const { colors } = useAppTheme()
+    const locale = usePickerLocale()
+    const [typedText, setTypedText] = useState('')
+    const [isFocused, setIsFocused] = useState(false)
+    const [isPicking, setIsPicking] = useState(false)
+
+    const typedTime = parseTimeOfDay(typedText)
+    const isTypedTextCurrent =
+        typedTime?.hour === value?.hour && typedTime?.minute === value?.minute
+    const formattedText = value === null ? '' : formatter.formatTimeOfDay(value)
+    const text = isTypedTextCurrent && (isFocused || value === null) ? typedText : formattedText
+    const isUnreadable = !isFocused && value === null && text.trim() !== ''
+    const error = isUnreadable
+        ? t('common.invalidTime', { example: formatter.formatTimeOfDay(EXAMPLE_TIME) })
+        : fieldProps.error
+
+    return (
+        <>
+            <TextField
+                {...fieldProps}
+                error={error}
+                value={text}
+                maxLength={12}
+                selectTextOnFocus
+                autoCorrect={false}
+                autoCapitalize="none"
+                // "930" needs only digits; AM and PM need letters.
+                keyboardType={formatter.is24Hour ? 'number-pad' : 'numbers-and-punctuation'}
+                onFocus={() => {
+                    setIsFocused(true)
+                }}
+                onBlur={() => {
+                    setIsFocused(false)
+                }}
+                onChangeText={(nextText) => {
+                    setTypedText(nextText)
+                    onChange(parseTimeOfDay(nextText))
+                }}
+                trailing={
+                    <IconButton
+                        icon="clock-outline"
+                        label={t('common.pickTime', { label: fieldProps.label })}
+                        color={error ? colors.error : colors.onSurfaceVariant}
+                        onPress={() => {
+                            Keyboard.dismiss()
+                            setIsPicking(true)
+                        }}
+                    />
+                }
+            />
+            {isPicking && (
+                <TimePickerModal
+                    visible
+                    locale={locale}
+                    label={fieldProps.label}
+                    cancelLabel={t('common.cancel')}
+                    confirmLabel={t('common.ok')}
+                    use24HourClock={formatter.is24Hour}
+                    hours={value?.hour}
+                    minutes={value?.minute}
+                    onDismiss={() => {
+                        setIsPicking(false)
+                    }}
+                    onConfirm={({ hours, minutes }) => {
+                        setIsPicking(false)
+                        // The dial reports midnight as hour 24.
+                        onChange({ hour: hours % 24, minute: minutes })
+                    }}
+                />
+            )}
+        </>
+    )
+}

@@ -1,0 +1,17 @@
+import type { TimeOfDay } from './types'
+
+const TIME_PATTERN = /^(\d{1,2})(?:[:.h ]?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?)?$/
+
+/** Reads `9`, `930`, `09:30`, `9.30`, `9h30` or `9:30 pm`. Returns null for other text. */
+export function parseTimeOfDay(text: string): TimeOfDay | null {
+    const match = TIME_PATTERN.exec(text.trim().toLowerCase().replace(/\s+/g, ' '))
+    if (match === null) return null
+
+    const hour = Number(match[1])
+    const minute = Number(match[2] ?? 0)
+    const meridiem = match[3]
+    if (minute > 59) return null
+    if (meridiem === undefined) return hour <= 23 ? { hour, minute } : null
+    if (hour < 1 || hour > 12) return null
+    return { hour: (hour % 12) + (meridiem === 'p' ? 12 : 0), minute }
+}

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native'
+import { createTestContext } from '../../../test/context'
+import { launchApp, renderApp } from '../../../test/renderApp'
+
+describe('launch', () => {
+    it('hides the splash screen once the database is open', async () => {
+        const app = await renderApp()
+
+        expect(app.services.lifecycle.isSplashScreenVisible).toBe(false)
+    })
+
+    it('asks for an update when the database is newer than the app', async () => {
+        const context = await createTestContext()
+        await context.services.database.execAsync('PRAGMA user_version = 99')
+
+        await launchApp(context)
+
+        expect(
+            screen.getByRole('heading', { name: 'Update Hourmark to continue' }),
+        ).toBeOnTheScreen()
+    })
+
+    it('opens the app when a retry from the recovery screen succeeds', async () => {
+        const context = await createTestContext()
+        context.services.database.onStatement = () => {
+            throw new Error('file is not a database')
+        }
+        const app = await launchApp(context)
+        context.services.database.onStatement = null
+
+        await app.user.press(screen.getByRole('button', { name: 'Try again' }))
+
+        expect(await screen.findByRole('tab', { name: 'Clock' })).toBeOnTheScreen()
+    })
+})
+
+describe('navigation', () => {
+    it('opens a tab from the bottom bar', async () => {
+        const app = await renderApp()
+
+        await app.openTab('Reports')
+
+        expect(app.getPathname()).toBe('/reports')
+    })
+
+    it('leads from an unknown link to Clock', async () => {
+        const app = await renderApp({ url: '/unknown' })
+
+        await app.user.press(screen.getByRole('button', { name: 'Go to Clock' }))
+
+        expect(app.getPathname()).toBe('/')
+    })
+})
+
+describe('time zone change', () => {
+    it('reloads on foreground', async () => {
+        const app = await renderApp()
+        app.services.deviceLocale = { ...app.services.deviceLocale, timeZone: 'America/Chicago' }
+
+        app.services.lifecycle.emit('foreground')
+        await app.advanceTime(0)
+
+        expect(app.services.lifecycle.reloadCount).toBe(1)
+    })
+
+    it('reloads within a minute while the app is open', async () => {
+        const app = await renderApp()
+        app.services.deviceLocale = { ...app.services.deviceLocale, timeZone: 'America/Chicago' }
+
+        await app.advanceTime(60_000)
+
+        expect(app.services.lifecycle.reloadCount).toBe(1)
+    })
+})

@@ -1,0 +1,79 @@
+import { useEffect, type ReactNode } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { KeyboardStickyView } from 'react-native-keyboard-controller'
+import { Button, Text } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAppStore } from '../../store/appStore'
+import { useAppTheme } from '../../theme/theme'
+import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens'
+
+const SHORT_DURATION_MS = 4000
+const LONG_DURATION_MS = 9000
+const LONG_MESSAGE_LENGTH = 50
+
+/** Clears the tab bar, and the Save button of a form. */
+const BOTTOM_OFFSET = 88
+
+export function ToastHost(): ReactNode {
+    const { colors } = useAppTheme()
+    const insets = useSafeAreaInsets()
+    const toast = useAppStore((state) => state.toast)
+    const hideToast = useAppStore((state) => state.hideToast)
+
+    useEffect(() => {
+        if (toast === null) return
+        AccessibilityInfo.announceForAccessibility(toast.message)
+        const needsMoreTime =
+            toast.action !== undefined || toast.message.length > LONG_MESSAGE_LENGTH
+        const timeoutId = setTimeout(
+            hideToast,
+            needsMoreTime ? LONG_DURATION_MS : SHORT_DURATION_MS,
+        )
+        return () => {
+            clearTimeout(timeoutId)
+        }
+    }, [toast, hideToast])
+
+    if (toast === null) return null
+    const { message, action } = toast
+    return (
+        <KeyboardStickyView
+            offset={{ opened: insets.bottom }}
+            style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+        >
+            <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+                <Text
+                    role="alert"
+                    variant="bodyMedium"
+                    style={[styles.message, { color: colors.inverseOnSurface }]}
+                >
+                    {message}
+                </Text>
+                {action && (
+                    <Button
+                        textColor={colors.inversePrimary}
+                        contentStyle={styles.action}
+                        onPress={() => {
+                            hideToast()
+                            action.onPress()
+                        }}
+                    >
+                        {action.label}
+                    </Button>
+                )}
+            </View>
+        </KeyboardStickyView>
+    )
+}
+
+const styles = StyleSheet.create({
+    position: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
+    toast: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingHorizontal: SPACING.xs,
+        borderRadius: RADIUS.field,
+    },
+    message: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 14 },
+    action: { minHeight: MIN_TOUCH_SIZE },
+})

@@ -1,0 +1,77 @@
+import { createContext, use } from 'react'
+import { createStore, useStore, type StoreApi } from 'zustand'
+import type { ActionContext } from '../actions/context'
+import type { Snapshot } from '../actions/snapshot'
+import { getLocalDate } from '../domain/localDate'
+import type { Period } from '../domain/period'
+import type { LocalDate } from '../domain/types'
+import type { DeviceLocale } from '../services/locale'
+import type { ClockPrompt } from './clockPrompt'
+
+export interface Toast {
+    message: string
+    action?: { label: string; onPress: () => void }
+}
+
+export interface AppState extends Snapshot {
+    context: ActionContext
+    /** Increases whenever queries must run again: after a commit, on foreground and at midnight. */
+    revision: number
+    today: LocalDate
+    deviceLocale: DeviceLocale
+    /** The number of mounted forms with unsaved input. */
+    draftCount: number
+    toast: Toast | null
+    /** Null shows the current week. */
+    selectedPeriod: Period | null
+    clockPrompt: ClockPrompt | null
+    showToast: (toast: Toast) => void
+    hideToast: () => void
+    selectPeriod: (period: Period) => void
+    setClockPrompt: (prompt: ClockPrompt | null) => void
+}
+
+export type AppStore = StoreApi<AppState>
+
+export function createAppStore(context: ActionContext, snapshot: Snapshot): AppStore {
+    return createStore<AppState>((set) => ({
+        ...snapshot,
+        context,
+        revision: 0,
+        today: getLocalDate(context.services.getNowMs()),
+        deviceLocale: context.services.locale.getLocale(),
+        draftCount: 0,
+        toast: null,
+        selectedPeriod: null,
+        clockPrompt: null,
+        showToast: (toast) => {
+            set({ toast })
+        },
+        hideToast: () => {
+            set({ toast: null })
+        },
+        selectPeriod: (selectedPeriod) => {
+            set({ selectedPeriod })
+        },
+        setClockPrompt: (clockPrompt) => {
+            set({ clockPrompt })
+        },
+    }))
+}
+
+export const AppStoreContext = createContext<AppStore | null>(null)
+
+/** For reading the latest state in an event handler, without subscribing to it. */
+export function useAppStoreApi(): AppStore {
+    const store = use(AppStoreContext)
+    if (store === null) throw new Error('AppStoreContext has no provider')
+    return store
+}
+
+export function useAppStore<Value>(selector: (state: AppState) => Value): Value {
+    return useStore(useAppStoreApi(), selector)
+}
+
+export function useActionContext(): ActionContext {
+    return useAppStore((state) => state.context)
+}
