@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import type { LocalDate } from '../domain/types'
+import type { WallTimeInput } from '../domain/wallTimeInput'
+import { DateField } from './DateField'
+import { FieldRow } from './FieldRow'
+import { Notice } from './Notice'
+import { ClockChangeNotice, WallTimeField } from './WallTimeField'
+
+const DATE_FIELD_WIDTH = 164
+
+interface DateTimeFieldsProps {
+    dateLabel: string
+    timeLabel: string
+    value: WallTimeInput
+    onChange: (value: WallTimeInput) => void
+    /** A message turns both fields red and is shown below them; `true` only turns them red. */
+    error?: string | boolean | null
+    minDate?: LocalDate
+    maxDate?: LocalDate
+}
+
+/** One instant as a date and a time. While `getInputInstant(value)` is null, the fields show why. */
+export function DateTimeFields({
+    dateLabel,
+    timeLabel,
+    value,
+    onChange,
+    error,
+    minDate,
+    maxDate,
+}: Readonly<DateTimeFieldsProps>): ReactNode {
+    const hasError = Boolean(error)
+    return (
+        <>
+            <FieldRow firstFieldWidth={DATE_FIELD_WIDTH}>
+                <DateField
+                    label={dateLabel}
+                    dateStyle="date"
+                    value={value.date}
+                    error={hasError}
+                    minDate={minDate}
+                    maxDate={maxDate}
+                    onChange={(date) => {
+                        onChange({ ...value, date })
+                    }}
+                />
+                <WallTimeField
+                    label={timeLabel}
+                    value={value}
+                    hasError={hasError}
+                    onChange={onChange}
+                />
+            </FieldRow>
+            <ClockChangeNotice label={timeLabel} value={value} onChange={onChange} />
+            {typeof error === 'string' && <Notice tone="error" message={error} />}
+        </>
+    )
+}

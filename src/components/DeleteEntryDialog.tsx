@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import { deleteEntry } from '../actions/deleteEntry'
+import { useLocalization } from '../context/localization'
+import { getLocalDate } from '../domain/localDate'
+import type { TimeEntry } from '../domain/types'
+import { useAppStore } from '../store/appStore'
+import { useRunAction } from '../store/useRunAction'
+import { ConfirmDialog } from './ConfirmDialog'
+
+interface DeleteEntryDialogProps {
+    entry: TimeEntry
+    /** Called when the user cancels or confirms. */
+    onClose: () => void
+    onDeleted?: () => void
+}
+
+export function DeleteEntryDialog({
+    entry,
+    onClose,
+    onDeleted,
+}: Readonly<DeleteEntryDialogProps>): ReactNode {
+    const { t, formatter } = useLocalization()
+    const runAction = useRunAction()
+    const showToast = useAppStore((state) => state.showToast)
+    const activity = useAppStore((state) =>
+        state.activities.find(({ id }) => id === entry.activityId),
+    )
+
+    async function confirmDeletion(): Promise<void> {
+        onClose()
+        const { isSuccess } = await runAction(
+            (context) => deleteEntry(context, entry.id),
+            t('entryForm.delete.failed'),
+        )
+        if (!isSuccess) return
+        showToast({ message: t('entryForm.delete.done') })
+        onDeleted?.()
+    }
+
+    return (
+        <ConfirmDialog
+            isDestructive
+            title={t('entryForm.delete.title')}
+            message={t('entryForm.delete.message', {
+                activity: activity?.name,
+                date: formatter.formatDate(getLocalDate(entry.startAt), 'weekdayDate'),
+                start: formatter.formatTime(entry.startAt),
+                end:
+                    entry.endAt === null
+                        ? t('common.inProgress')
+                        : formatter.formatTime(entry.endAt),
+            })}
+            confirmLabel={t('common.delete')}
+            onConfirm={() => void confirmDeletion()}
+            onDismiss={onClose}
+        />
+    )
+}
