@@ -1,0 +1,103 @@
+import { HOUR_MS } from '../../domain/duration'
+import type { Columns } from './columns'
+import { FileError } from './problems'
+import type { DateOrder, WrittenDate } from './writtenDate'
+import { parsePlainNumber } from './writtenDuration'
+import type { WrittenRow } from './writtenRow'
+
+/** What one row cannot tell, but the file as a whole can. */
+export interface Conventions {
+    dateOrder: DateOrder
+    /** If one time is 8.75, then 8.50 may be half past eight. */
+    hasDecimalTimes: boolean
+    /** The unit of a plain number in the duration column. Null if some are too large for hours. */
+    durationUnitMs: number | null
+    /** Likewise for the break column. */
+    breakUnitMs: number | null
+}
+
+interface OpenDate {
+    line: number
+    value: string
+    date: WrittenDate
+}
+
+const MAX_DURATION_HOURS = 24
+export const MAX_BREAK_HOURS = 4
+
+export const DECIMAL_NUMBER = /^\d\d?[.,]\d+$/
+
+/** The first occurrence of each date whose spelling does not fix the order of its numbers. */
+function listOpenDates(rows: readonly WrittenRow[]): OpenDate[] {
+    const datesByText = new Map<string, OpenDate>()
+    for (const row of rows) {
+        for (const { text, date } of [row.date, row.start, row.endDate, row.end]) {
+            const isOpen =
+                date !== null && (date.dayFirst !== date.monthFirst || date.yearFirst !== null)
+            if (isOpen && !datesByText.has(text)) {
+                datesByText.set(text, { line: row.line, value: text, date })
+            }
+        }
+    }
+    return [...datesByText.values()]
+}
+
+/** In a log the day changes more often than the year, so 26-04-14 beside 26-04-15 starts with the year. */
+function refuseYearFirstDates(openDates: readonly OpenDate[]): void {
+    const yearFirstDates = openDates.flatMap(({ date }) => date.yearFirst ?? [])
+    const [firstDate] = openDates
+    if (!firstDate || yearFirstDates.length < openDates.length) return
+
+    const yearCount = new Set(yearFirstDates.map((date) => date.slice(0, 4))).size
+    const dayCount = new Set(yearFirstDates.map((date) => date.slice(8))).size
+    if (yearCount < dayCount) {
+        throw new FileError({ line: firstDate.line, code: 'ambiguousYear', value: firstDate.value })
+    }
+}
+
+function inferDateOrder(openDates: readonly OpenDate[]): DateOrder {
+    const dayFirstOnly = openDates.find(({ date }) => date.dayFirst && !date.monthFirst)
+    const monthFirstOnly = openDates.find(({ date }) => date.monthFirst && !date.dayFirst)
+    if (monthFirstOnly && !dayFirstOnly) return 'monthFirst'
+    if (dayFirstOnly && !monthFirstOnly) return 'dayFirst'
+
+    const ambiguousDate = openDates.find(
+        ({ date }) =>
+            date.dayFirst &&
+            date.monthFirst &&
+            date.dayFirst !== date.monthFirst &&
+            (monthFirstOnly !== undefined || !date.isDotted),
+    )
+    const example = ambiguousDate ?? monthFirstOnly
+    if (!example) return 'dayFirst'
+    throw new FileError({ line: example.line, code: 'ambiguousDateOrder', value: example.value })
+}
+
+function hasNumberAbove(limit: number, texts: readonly string[]): boolean {
+    return texts.some((text) => (parsePlainNumber(text) ?? 0) > limit)
+}
+
+/** Throws a FileError if the dates are ambiguous. */
+export function inferConventions(
+    rows: readonly WrittenRow[],
+    columns: Columns,
+    dateOrder?: DateOrder,
+): Conventions {
+    const openDates = listOpenDates(rows)
+    refuseYearFirstDates(openDates)
+
+    const rowsWithStart = rows.filter((row) => row.start.time !== null)
+    const durationTexts = rowsWithStart.map((row) => row.duration)
+    const breakTexts = rowsWithStart.map((row) => row.break)
+    return {
+        dateOrder: dateOrder ?? inferDateOrder(openDates),
+        hasDecimalTimes: rows.some(({ start, end }) =>
+            [start, end].some(({ text, time }) => time === null && DECIMAL_NUMBER.test(text)),
+        ),
+        durationUnitMs:
+            columns.duration?.unitMs ??
+            (hasNumberAbove(MAX_DURATION_HOURS, durationTexts) ? null : HOUR_MS),
+        breakUnitMs:
+            columns.break?.unitMs ?? (hasNumberAbove(MAX_BREAK_HOURS, breakTexts) ? null : HOUR_MS),
+    }
+}

@@ -1,0 +1,70 @@
+import { assignRoles, findUnsupportedColumn, listUnassignedColumns, type Columns } from './columns'
+import { FileError } from './problems'
+import { readRecords } from './records'
+
+export interface Header {
+    line: number
+    delimiter: string
+    titles: string[]
+    columns: Columns
+}
+
+const DELIMITERS = [',', ';', '\t', '|']
+
+/** Titles, blank rows and a `sep=` line can precede the header. */
+const MAX_HEADER_LINE = 50
+
+function countRoles(columns: Columns): number {
+    return Object.keys(columns).length
+}
+
+function isComplete({ start, end, duration }: Columns): boolean {
+    return start !== undefined && (end ?? duration) !== undefined
+}
+
+export function isHeaderRow(cells: readonly string[]): boolean {
+    return isComplete(assignRoles(cells))
+}
+
+/** Each of the first records under each delimiter, with the rows that name most roles first. */
+function listCandidates(lines: readonly string[]): Header[] {
+    const firstLines = lines.slice(0, MAX_HEADER_LINE)
+    return DELIMITERS.flatMap((delimiter) =>
+        [...readRecords(firstLines, delimiter)].map(({ line, cells }) => {
+            const titles = cells ?? []
+            return { line, delimiter, titles, columns: assignRoles(titles) }
+        }),
+    ).sort((a, b) => countRoles(b.columns) - countRoles(a.columns) || a.line - b.line)
+}
+
+function explainMissingHeader(lines: readonly string[], bestCandidate?: Header): FileError {
+    if (bestCandidate && countRoles(bestCandidate.columns) >= 2) {
+        const { line, columns, titles } = bestCandidate
+        const code = columns.start ? 'noEndColumn' : 'noStartColumn'
+        return new FileError({ line, code, value: titles.filter(Boolean).join(', ') })
+    }
+    const lineIndex = lines.findIndex((line) => line.trim() !== '')
+    const value = lines[lineIndex]
+    return value === undefined
+        ? new FileError({ line: 1, code: 'emptyFile', value: '' })
+        : new FileError({ line: lineIndex + 1, code: 'noHeader', value })
+}
+
+/** Finds the header row, and with it the delimiter. Throws a FileError if there is no usable one. */
+export function findHeader(lines: readonly string[]): Header {
+    const candidates = listCandidates(lines)
+    const [header] = candidates
+        .filter((candidate) => isComplete(candidate.columns))
+        .sort((a, b) => a.line - b.line)
+    if (!header) throw explainMissingHeader(lines, candidates[0])
+
+    const unsupportedColumn = findUnsupportedColumn(
+        listUnassignedColumns(header.titles, header.columns),
+        header.columns,
+    )
+    if (unsupportedColumn) {
+        const value = unsupportedColumn.title
+        throw new FileError({ line: header.line, code: 'unsupportedColumn', value })
+    }
+    return header
+}

@@ -1,0 +1,178 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/duration'
+import { addDays } from '../../domain/localDate'
+import type { LocalDate, TimeRange } from '../../domain/types'
+import type { Conventions } from './conventions'
+import { listReadings, listReadingsFrom, readDate, readTime, type Reading } from './instants'
+import { RowError, type CsvProblem, type WarningCode } from './problems'
+import { readBreak, splitAtBreak, type RowBreak } from './rowBreak'
+import type { WrittenTime } from './timestamp'
+import { parseDurationMs, parsePlainNumber } from './writtenDuration'
+import type { WrittenRow } from './writtenRow'
+
+interface RowTimes {
+    /** Two if the row has a break. */
+    ranges: TimeRange[]
+    warnings: CsvProblem<WarningCode>[]
+}
+
+/** One way to read a row's start and end. */
+interface Candidate extends TimeRange {
+    doubt: Reading['doubt']
+}
+
+interface RowStart {
+    date: LocalDate
+    time: WrittenTime
+}
+
+const HALF_DAY_MS = 12 * HOUR_MS
+
+/** Times without seconds and hours with two decimals can disagree by this much. */
+const PRECISION_TOLERANCE_MS = 2 * MINUTE_MS
+/** Trackers can round the duration column while leaving the times exact. */
+const ROUNDING_TOLERANCE_MS = 15 * MINUTE_MS
+
+const IN_PROGRESS = /^(in progress|running|läuft)$/i
+
+function describeTimes({ start, end }: WrittenRow): string {
+    return end.text === '' ? start.text : `${start.text} – ${end.text}`
+}
+
+function getLengthMs(range: TimeRange): number {
+    return range.endAt - range.startAt
+}
+
+/** 9:00–5:00 is 20 hours as written, but may come from a 12-hour clock. */
+function addMeridiemCandidate(
+    candidate: Candidate,
+    start: WrittenTime,
+    end: WrittenTime,
+): Candidate[] {
+    const lengthMs = getLengthMs(candidate)
+    const is24Hour = start.hourCycle === 'h23' || end.hourCycle === 'h23'
+    if (is24Hour || lengthMs <= HALF_DAY_MS || lengthMs > DAY_MS) return [candidate]
+
+    const doubt = 'ambiguousMeridiem'
+    if (end.hourCycle === 'unknown') {
+        return [candidate, { ...candidate, endAt: candidate.endAt - HALF_DAY_MS, doubt }]
+    }
+    if (start.hourCycle === 'unknown' && start.hour < 12) {
+        return [candidate, { ...candidate, startAt: candidate.startAt + HALF_DAY_MS, doubt }]
+    }
+    return [candidate]
+}
+
+function listCandidatesByEnd(
+    row: WrittenRow,
+    start: RowStart,
+    hasDuration: boolean,
+    conventions: Conventions,
+): Candidate[] {
+    const endTime = readTime(row.end, conventions)
+    const endDateCell = row.end.date ? row.end : row.endDate
+    const pairReadings = (listEndReadings: (startAt: number) => Reading[]): Candidate[] =>
+        listReadings(start.date, start.time).flatMap(({ instantMs: startAt, doubt }) =>
+            listEndReadings(startAt)
+                .filter((end) => end.instantMs >= startAt)
+                .map((end) => ({ startAt, endAt: end.instantMs, doubt: doubt ?? end.doubt })),
+        )
+
+    if (endDateCell.text !== '') {
+        return pairReadings(() => listReadings(readDate(endDateCell, conventions), endTime))
+    }
+    // A duration can show that 09:00–09:00 ends on the next day.
+    return pairReadings((startAt) =>
+        hasDuration
+            ? [start.date, addDays(start.date, 1)].flatMap((date) => listReadings(date, endTime))
+            : listReadingsFrom(startAt, start.date, endTime),
+    ).flatMap((candidate) => addMeridiemCandidate(candidate, start.time, endTime))
+}
+
+function listCandidatesByDuration(
+    row: WrittenRow,
+    start: RowStart,
+    durationMs: number | null,
+    conventions: Conventions,
+): Candidate[] {
+    if (row.duration === '') throw new RowError('noEnd', row.start.text)
+    if (durationMs === null) {
+        const isNumber = parsePlainNumber(row.duration) !== null
+        throw new RowError(isNumber ? 'ambiguousDurationUnit' : 'invalidDuration', row.duration)
+    }
+    return listReadings(start.date, start.time).map(({ instantMs: startAt, doubt }) => {
+        const breakMs = readBreak(row, startAt, conventions).durationMs
+        return { startAt, endAt: startAt + durationMs + breakMs, doubt }
+    })
+}
+
+function readDurationMs({ duration }: WrittenRow, { durationUnitMs }: Conventions): number | null {
+    if (duration === '') return null
+    if (durationUnitMs === null && parsePlainNumber(duration) !== null) return null
+    return parseDurationMs(duration, durationUnitMs ?? HOUR_MS)
+}
+
+/** A sheet's hours may include the break or not. */
+function getDeviationMs(range: TimeRange, rowBreak: RowBreak, durationMs: number): number {
+    const excessMs = getLengthMs(range) - durationMs
+    return Math.min(Math.abs(excessMs), Math.abs(excessMs - rowBreak.durationMs))
+}
+
+/** The one candidate that agrees with the row's duration. Throws if there is none or more than one. */
+function selectCandidate(
+    row: WrittenRow,
+    candidates: readonly Candidate[],
+    durationMs: number | null,
+    conventions: Conventions,
+): Candidate {
+    if (candidates.length === 0) throw new RowError('endBeforeStart', describeTimes(row))
+
+    const matches = candidates.filter(
+        (candidate) =>
+            durationMs === null ||
+            getDeviationMs(candidate, readBreak(row, candidate.startAt, conventions), durationMs) <=
+                ROUNDING_TOLERANCE_MS,
+    )
+    const [match] = matches
+    if (!match) throw new RowError('durationMismatch', `${describeTimes(row)} ≠ ${row.duration}`)
+
+    const doubt = matches.find((candidate) => candidate.doubt)?.doubt
+    const isUnconfirmed = doubt === 'skippedWallTime' && durationMs === null
+    if (doubt && (matches.length > 1 || isUnconfirmed))
+        throw new RowError(doubt, describeTimes(row))
+    if (getLengthMs(match) === 0) throw new RowError('zeroLength', describeTimes(row))
+    return match
+}
+
+/** Throws a RowError unless the row's times have exactly one reading. */
+export function readRowTimes(row: WrittenRow, conventions: Conventions): RowTimes {
+    if (row.start.text === '')
+        throw new RowError('noStart', row.date.text || row.activity || row.note || row.duration)
+    if (IN_PROGRESS.test(row.end.text)) throw new RowError('inProgress', row.end.text)
+
+    const start = {
+        time: readTime(row.start, conventions),
+        date: readDate(row.start.date ? row.start : row.date, conventions),
+    }
+    const durationMs = readDurationMs(row, conventions)
+    // An "End date" column beside a duration holds no time.
+    const hasEndTime =
+        row.end.text !== '' && !(row.end.date && !row.end.time && durationMs !== null)
+    const candidates = hasEndTime
+        ? listCandidatesByEnd(row, start, durationMs !== null, conventions)
+        : listCandidatesByDuration(row, start, durationMs, conventions)
+    const { startAt, endAt } = selectCandidate(row, candidates, durationMs, conventions)
+
+    const range = { startAt, endAt }
+    const rowBreak = readBreak(row, startAt, conventions)
+    const warnings: CsvProblem<WarningCode>[] = []
+    if (rowBreak.durationMs > 0 && rowBreak.startAt === null) {
+        warnings.push({ line: row.line, code: 'breakCentered', value: rowBreak.text })
+    }
+    if (
+        durationMs !== null &&
+        getDeviationMs(range, rowBreak, durationMs) > PRECISION_TOLERANCE_MS
+    ) {
+        warnings.push({ line: row.line, code: 'durationRounded', value: row.duration })
+    }
+    return { ranges: splitAtBreak(range, rowBreak), warnings }
+}

@@ -1,0 +1,82 @@
+import type { Column, Role } from './columns'
+import { isHeaderRow, type Header } from './header'
+import { FileError, RowError } from './problems'
+import { parseTimestamp, type Timestamp } from './timestamp'
+
+type TimestampRole = 'date' | 'start' | 'endDate' | 'end' | 'breakStart' | 'breakEnd'
+
+/** The cells of one row by role, before the file's conventions are known. */
+export interface WrittenRow
+    extends Record<TimestampRole, Timestamp>, Record<Exclude<Role, TimestampRole>, string> {
+    line: number
+}
+
+const EMPTY_TIMESTAMP: Timestamp = { text: '', date: null, time: null }
+const TOTALS_LABEL = /\b((sub)?totals?|sum|\w*summe|(ins)?gesamt\w*)\b/i
+
+/** Toggl Track writes "-" for an empty value. */
+function isEmptyCell(cell: string): boolean {
+    return /^\s*[-–—]?\s*$/.test(cell)
+}
+
+function getCell(cells: readonly string[], column: Column | undefined): string {
+    const cell = (column && cells[column.index]) ?? ''
+    return isEmptyCell(cell) ? '' : cell.trim()
+}
+
+/** An unquoted delimiter inside a value moves the later cells into the wrong columns. */
+function hasShiftedCells(
+    cells: readonly string[],
+    { titles, columns, delimiter }: Header,
+): boolean {
+    if (cells.length <= titles.length) return false
+    if (cells.some((cell, index) => !titles[index] && cell !== '')) return true
+
+    // The surplus cells are empty, which is harmless unless a decimal comma caused them.
+    const isSplitNumber = (column: Column | undefined): boolean =>
+        column !== undefined &&
+        /^\d+,\d+$/.test(cells.slice(column.index, column.index + 2).join(','))
+    return delimiter === ',' && [columns.duration, columns.break].some(isSplitNumber)
+}
+
+/** Throws a FileError for a header with other columns, under which the later rows would be misread. */
+export function classifyRow(
+    cells: readonly string[],
+    line: number,
+    { columns, titles }: Header,
+): 'entry' | 'totals' | 'filler' {
+    if (/\d/.test(getCell(cells, columns.start))) return 'entry'
+    if (cells.every((cell) => /^[-–—=_\s]*$/.test(cell))) return 'filler'
+
+    if (isHeaderRow(cells)) {
+        const value = cells.filter(Boolean).join(', ')
+        if (cells.every((cell, index) => cell === (titles[index] ?? ''))) return 'filler'
+        throw new FileError({ line, code: 'secondHeader', value })
+    }
+    const hasDate = parseTimestamp(getCell(cells, columns.date), false).date !== null
+    return !hasDate && cells.some((cell) => TOTALS_LABEL.test(cell)) ? 'totals' : 'entry'
+}
+
+export function readWrittenRow(cells: readonly string[], line: number, header: Header): WrittenRow {
+    if (hasShiftedCells(cells, header)) {
+        throw new RowError('tooManyCells', cells.join(header.delimiter))
+    }
+    const { columns } = header
+    const readTimestamp = (column: Column | undefined): Timestamp => {
+        const text = getCell(cells, column)
+        return column && text !== '' ? parseTimestamp(text, column.isUtc) : EMPTY_TIMESTAMP
+    }
+    return {
+        line,
+        activity: getCell(cells, columns.activity),
+        note: getCell(cells, columns.note),
+        duration: getCell(cells, columns.duration),
+        break: getCell(cells, columns.break),
+        date: readTimestamp(columns.date),
+        start: readTimestamp(columns.start),
+        endDate: readTimestamp(columns.endDate),
+        end: readTimestamp(columns.end),
+        breakStart: readTimestamp(columns.breakStart),
+        breakEnd: readTimestamp(columns.breakEnd),
+    }
+}

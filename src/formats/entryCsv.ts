@@ -1,0 +1,123 @@
+import { getItem } from '../domain/array'
+import type { ImportRow } from '../domain/importPlan'
+import { listUnassignedColumns } from './csv/columns'
+import { inferConventions } from './csv/conventions'
+import { findHeader } from './csv/header'
+import {
+    FileError,
+    RowError,
+    type CsvProblem,
+    type FileErrorCode,
+    type RowErrorCode,
+    type WarningCode,
+} from './csv/problems'
+import { readRecords, splitLines } from './csv/records'
+import { createRowTextReader } from './csv/rowText'
+import { readRowTimes } from './csv/rowTimes'
+import type { DateOrder } from './csv/writtenDate'
+import { classifyRow, readWrittenRow, type WrittenRow } from './csv/writtenRow'
+
+export interface EntryCsvOptions {
+    /** The order of day and month in dates such as 03/04/2026. By default the file has to show it. */
+    dateOrder?: DateOrder
+}
+
+export interface EntryCsvContent {
+    status: 'read'
+    /** In file order. `activityName` is empty if the row names no activity. */
+    rows: ImportRow[]
+    errors: CsvProblem<RowErrorCode>[]
+    warnings: CsvProblem<WarningCode>[]
+    ignoredColumnTitles: string[]
+}
+
+export type EntryCsvResult =
+    EntryCsvContent | { status: 'refused'; rows: []; errors: [CsvProblem<FileErrorCode>] }
+
+const ROWS_PER_STEP = 500
+/** The share of the time that splitting the text into cells takes. */
+const FIRST_PASS_SHARE = 0.8
+
+function collectRowError(content: EntryCsvContent, line: number, readRow: () => void): void {
+    try {
+        readRow()
+    } catch (error) {
+        if (!(error instanceof RowError)) throw error
+        content.errors.push({ line, code: error.code, value: error.value })
+    }
+}
+
+function* readContent(text: string, options: EntryCsvOptions): Generator<number, EntryCsvContent> {
+    const lines = splitLines(text)
+    const header = findHeader(lines)
+    const ignoredColumns = listUnassignedColumns(header.titles, header.columns)
+    const content: EntryCsvContent = {
+        status: 'read',
+        rows: [],
+        errors: [],
+        warnings: [],
+        ignoredColumnTitles: ignoredColumns.map((column) => column.title),
+    }
+
+    const writtenRows: WrittenRow[] = []
+    let recordCount = 0
+    for (const { line, cells } of readRecords(lines, header.delimiter, header.line - 1)) {
+        recordCount += 1
+        if (recordCount % ROWS_PER_STEP === 0) yield (FIRST_PASS_SHARE * line) / lines.length
+        collectRowError(content, line, () => {
+            if (cells === null) throw new RowError('unclosedQuote', getItem(lines, line - 1))
+            const kind = classifyRow(cells, line, header)
+            if (kind === 'entry') writtenRows.push(readWrittenRow(cells, line, header))
+            if (kind === 'totals') content.warnings.push({ line, code: 'totalsRow', value: '' })
+        })
+    }
+    if (writtenRows.length === 0 && content.errors.length === 0) {
+        throw new FileError({ line: header.line, code: 'noRows', value: '' })
+    }
+
+    const conventions = inferConventions(writtenRows, header.columns, options.dateOrder)
+    const readRowText = createRowTextReader()
+    for (const [index, row] of writtenRows.entries()) {
+        if ((index + 1) % ROWS_PER_STEP === 0) {
+            yield FIRST_PASS_SHARE + ((1 - FIRST_PASS_SHARE) * index) / writtenRows.length
+        }
+        collectRowError(content, row.line, () => {
+            const { ranges, warnings: timeWarnings } = readRowTimes(row, conventions)
+            const { activityName, note, warnings: textWarnings } = readRowText(row)
+            content.warnings.push(...timeWarnings, ...textWarnings)
+            content.rows.push(
+                ...ranges.map(({ startAt, endAt }, rangeIndex) => ({
+                    line: row.line,
+                    activityName,
+                    startAt,
+                    endAt,
+                    note: rangeIndex === 0 ? note : null,
+                })),
+            )
+        })
+    }
+    content.errors.sort((a, b) => a.line - b.line)
+    content.warnings.sort((a, b) => a.line - b.line)
+    return content
+}
+
+/** `parseEntryCsv` in short steps. Each yields the fraction that is done. */
+export function* parseEntryCsvInSteps(
+    text: string,
+    options: EntryCsvOptions,
+): Generator<number, EntryCsvResult> {
+    try {
+        return yield* readContent(text, options)
+    } catch (error) {
+        if (!(error instanceof FileError)) throw error
+        return { status: 'refused', rows: [], errors: [error.problem] }
+    }
+}
+
+/** Reads a tracker's export or a timesheet. Times without a UTC offset are in the device's zone. */
+export function parseEntryCsv(text: string, options: EntryCsvOptions = {}): EntryCsvResult {
+    const steps = parseEntryCsvInSteps(text, options)
+    let step = steps.next()
+    while (!step.done) step = steps.next()
+    return step.value
+}
