@@ -1,4 +1,5 @@
 import { getDefaultActivity } from '../domain/activity'
+import { getPreferredActivityId } from '../domain/clockState'
 import type { TimeEntry } from '../domain/types'
 import { createRefusal, type ClockRefusal, type ClockResult } from './clockResult'
 import { runClockTransaction, type ClockTransaction } from './clockTransaction'
@@ -16,7 +17,7 @@ export async function resolveActivityId(
     { transaction, state, settings }: ClockTransaction,
     requestedId: string | undefined,
 ): Promise<string | ClockRefusal> {
-    const defaultId = state.kind === 'onBreak' ? state.entry.activityId : settings.lastActivityId
+    const defaultId = getPreferredActivityId(state, settings.lastActivityId)
     const activities = await transaction.activities.list()
     const activity = getDefaultActivity(activities, requestedId ?? defaultId)
     if (activity === null) return createRefusal('noActiveActivity')

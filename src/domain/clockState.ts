@@ -21,6 +21,14 @@ export function getClockState(currentEntry: TimeEntry | null, nowMs: number): Cl
     return { kind: 'onBreak', entry: currentEntry, startAt: currentEntry.endAt }
 }
 
+/** The activity that clocking in starts unless the user picks another. */
+export function getPreferredActivityId(
+    state: ClockState,
+    lastActivityId: string | null,
+): string | null {
+    return state.kind === 'onBreak' ? state.entry.activityId : lastActivityId
+}
+
 /** True if `entry` is so long that the user has probably forgotten to clock out. */
 export function isOverlong(entry: TimeEntry, nowMs: number): boolean {
     return getDurationMs(entry, nowMs) > OVERLONG_ENTRY_MS

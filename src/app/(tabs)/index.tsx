@@ -1,3 +1,1 @@
-export default function Route(): null {
-    return null
-}
+export { ClockScreen as default } from '../../screens/clock/ClockScreen'

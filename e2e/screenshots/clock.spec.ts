@@ -1,0 +1,77 @@
+import { buildActivity, buildEntry } from '../../test/builders'
+import { test } from '../support/fixtures'
+
+test('a working day', async ({ page, preview, t, capture }) => {
+    const getButton = (name: string) => page.getByRole('button', { name, exact: true })
+    await preview.open('/', {
+        demo: 'recentWeeks',
+        settings: { locationEnabled: true },
+        device: { locationPermission: 'granted' },
+    })
+    await page.getByText(/^[+−]\d+:\d\d$/).waitFor()
+    await capture('out')
+
+    await getButton(t('clock.earlier.clockIn')).click()
+    await page.getByRole('dialog').getByRole('button', { name: /30/ }).click()
+    await preview.setNow('2026-06-10 15:00:01')
+    await capture('clock-in-earlier')
+    await getButton(t('common.cancel')).click()
+
+    await getButton(t('common.clockIn')).click()
+    await page.getByRole('timer').waitFor()
+    await preview.setNow('2026-06-10 16:27:43')
+    await page.getByLabel(t('clock.note.label')).fill('Checkout page review')
+    await page.getByText('1:27:42').waitFor()
+    await page.getByRole('alert').waitFor({ state: 'hidden' })
+    await page.getByRole('img').first().click()
+    await capture('in')
+
+    await getButton(t('clock.switchActivity')).click()
+    await capture('switch')
+    await getButton(t('common.cancel')).click()
+
+    await getButton(t('clock.startBreak')).click()
+    await getButton(t('clock.resume')).waitFor()
+    await preview.setNow('2026-06-10 16:40:00')
+    await page.getByText('0:12:17').waitFor()
+    await capture('break')
+})
+
+test('a fresh install', async ({ page, preview, t, capture }) => {
+    await preview.open('/')
+    await page.getByRole('button', { name: t('common.clockIn'), exact: true }).waitFor()
+    await capture('fresh')
+})
+
+test('a forgotten clock-out', async ({ page, preview, t, capture }) => {
+    const activity = buildActivity({ name: 'Kundenprojekt Hauptbahnhof Nordeingang 2' })
+    const entry = buildEntry({
+        start: '2026-06-07 16:00',
+        end: null,
+        activityId: activity.id,
+        note: 'Inventory',
+        isNotePrivate: true,
+    })
+    await preview.open('/', { activities: [activity], entries: [entry] })
+    await page.getByRole('textbox', { name: t('clock.earlier.end') }).fill('23:30')
+    await capture('overlong-question')
+
+    await page.getByRole('button', { name: t('clock.overlong.stillWorking') }).click()
+    await capture('overlong')
+
+    await page.getByRole('button', { name: t('common.clockOut'), exact: true }).click()
+    await page.getByRole('button', { name: t('clock.warning.correctEnd') }).waitFor()
+    await capture('overlong-toast')
+})
+
+test('a manual entry that ends later', async ({ page, preview, t, capture }) => {
+    const entry = buildEntry({
+        start: '2026-06-10 09:00',
+        end: '2026-06-10 17:00',
+        source: 'manual',
+    })
+    await preview.open('/', { entries: [entry] })
+    await page.getByRole('button', { name: t('common.clockIn'), exact: true }).click()
+    await page.getByRole('dialog').waitFor()
+    await capture('future-entry')
+})

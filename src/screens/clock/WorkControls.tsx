@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react'
+import { useLocalization } from '../../context/localization'
+import { useAppStore } from '../../store/appStore'
+import { useClockCommand } from '../../store/useClockCommand'
+import type { ButtonProps } from '../../components/Button'
+import { MainButtons, TextButtons } from './ButtonRows'
+import { NoteField } from './NoteField'
+
+/** The controls while clocked in. */
+export function WorkControls({
+    canSwitchActivity,
+}: Readonly<{ canSwitchActivity: boolean }>): ReactNode {
+    const { t } = useLocalization()
+    const runCommand = useClockCommand()
+    const setClockPrompt = useAppStore((state) => state.setClockPrompt)
+    // Unlike the screen's query, the store stays current while another screen edits the note.
+    const openEntry = useAppStore((state) => state.openEntry)
+
+    const switchButton: ButtonProps = {
+        label: t('clock.switchActivity'),
+        icon: 'swap-horizontal',
+        onPress: () => {
+            setClockPrompt({ kind: 'switchActivity' })
+        },
+    }
+    const earlierButton: ButtonProps = {
+        label: t('clock.earlier.clockOut'),
+        icon: 'history',
+        onPress: () => {
+            setClockPrompt({ kind: 'clockOutEarlier' })
+        },
+    }
+
+    return (
+        <>
+            <MainButtons
+                secondary={{
+                    label: t('clock.startBreak'),
+                    icon: 'coffee-outline',
+                    onPress: () => void runCommand({ kind: 'startBreak' }),
+                }}
+                primary={{
+                    label: t('common.clockOut'),
+                    icon: 'stop',
+                    onPress: () => void runCommand({ kind: 'clockOut' }),
+                }}
+            />
+            <TextButtons
+                buttons={canSwitchActivity ? [switchButton, earlierButton] : [earlierButton]}
+            />
+            {openEntry && <NoteField key={openEntry.id} entry={openEntry} />}
+        </>
+    )
+}

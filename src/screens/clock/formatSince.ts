@@ -1,0 +1,16 @@
+import { getLocalDate } from '../../domain/localDate'
+import type { LocalDate } from '../../domain/types'
+import type { Localization } from '../../i18n/localization'
+
+/** `since 12:45`, with the date if `startAt` is not on `today`. */
+export function formatSince(
+    startAt: number,
+    today: LocalDate,
+    { t, formatter }: Localization,
+): string {
+    const date = getLocalDate(startAt)
+    const time = formatter.formatTime(startAt)
+    return date === today
+        ? t('clock.since', { time })
+        : t('clock.sinceDate', { date: formatter.formatDate(date, 'monthDay'), time })
+}
