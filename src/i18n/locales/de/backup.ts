@@ -43,14 +43,15 @@ export const backup: Translation<typeof english> = {
         restoring: 'Wird wiederhergestellt',
         readFailed:
             'Die Datei konnte nicht gelesen werden, nichts wurde geändert. Versuch es noch einmal.',
-        done: 'Sicherung wiederhergestellt',
-        undone: 'Ersetzte Daten zurückgeholt',
-        doneWithoutReminders:
-            'Deine Daten sind wiederhergestellt, aber die Erinnerungen konnten nicht geplant werden. Öffne Hourmark dafür erneut.',
+        done: {
+            file: 'Sicherung wiederhergestellt',
+            replacedData: 'Ersetzte Daten zurückgeholt',
+            withoutReminders:
+                'Deine Daten sind wiederhergestellt, aber die Erinnerungen konnten nicht geplant werden. Öffne Hourmark dafür erneut.',
+        },
     },
     preview: {
-        title: 'Diese Sicherung verwenden?',
-        undoTitle: 'Diese Daten zurückholen?',
+        title: { file: 'Diese Sicherung verwenden?', replacedData: 'Diese Daten zurückholen?' },
         createdAt: 'Gesichert am {{time}}',
         current: 'Jetzt',
         restored: 'Danach',

@@ -3,8 +3,9 @@ import type { Translation } from '../translation'
 
 export const deletion: Translation<typeof english> = {
     title: 'Alle Daten löschen',
-    heading: 'Das ist endgültig',
-    intro: 'Hourmark ist danach wie frisch installiert. Gelöscht werden:',
+    warning:
+        'Das ist endgültig. Nur Sicherungen und Exporte, die du woanders gespeichert hast, bleiben erhalten.',
+    section: 'Was gelöscht wird',
     items: {
         entries: 'Alle Einträge mit Notizen und Standorten',
         activities: 'Tätigkeiten, Stundensätze und Tagesziele',
@@ -12,12 +13,12 @@ export const deletion: Translation<typeof english> = {
         settings: 'Einstellungen und die beim Wiederherstellen ersetzten Daten',
     },
     turnsOff: 'Automatische Sicherung und Automatisierungslinks werden ausgeschaltet.',
-    backupsRemain: 'Sicherungen und Exporte, die du woanders gespeichert hast, bleiben erhalten.',
     backUpFirst: 'Vorher sichern',
     confirmationWord: 'LÖSCHEN',
     confirmationLabel: 'Tippe {{word}} ein',
     confirm: 'Alles löschen',
     deleting: 'Alle Daten werden gelöscht',
+    failed: 'Deine Daten konnten nicht gelöscht werden, nichts wurde geändert. Versuch es noch einmal.',
     done: 'Alle Daten gelöscht',
     cleanupFailed:
         'Deine Daten sind gelöscht, aber Benachrichtigungen oder temporäre Dateien können noch da sein. Lösche erneut, um sie zu entfernen.',

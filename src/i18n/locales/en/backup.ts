@@ -39,14 +39,15 @@ export const backup = {
         checking: 'Checking the backup',
         restoring: 'Restoring',
         readFailed: 'Couldn’t read that file, so nothing was changed. Try again.',
-        done: 'Backup restored',
-        undone: 'Replaced data brought back',
-        doneWithoutReminders:
-            'Your data is restored, but reminders couldn’t be scheduled. Reopen Hourmark to try again.',
+        done: {
+            file: 'Backup restored',
+            replacedData: 'Replaced data brought back',
+            withoutReminders:
+                'Your data is restored, but reminders couldn’t be scheduled. Reopen Hourmark to try again.',
+        },
     },
     preview: {
-        title: 'Restore this backup?',
-        undoTitle: 'Bring back this data?',
+        title: { file: 'Restore this backup?', replacedData: 'Bring back this data?' },
         createdAt: 'Saved {{time}}',
         current: 'Now',
         restored: 'After',

@@ -1,7 +1,8 @@
 export const deletion = {
     title: 'Delete all data',
-    heading: 'This can’t be undone',
-    intro: 'Hourmark will be as it was when you installed it. This erases:',
+    warning:
+        'This can’t be undone. Only the backup files and exports that you saved elsewhere remain.',
+    section: 'What is deleted',
     items: {
         entries: 'All entries, with their notes and locations',
         activities: 'Activities, pay rates and daily targets',
@@ -9,12 +10,12 @@ export const deletion = {
         settings: 'Settings, and the data kept by a restore',
     },
     turnsOff: 'Automatic backup and automation links are turned off.',
-    backupsRemain: 'Backup files and exports that you saved elsewhere remain.',
     backUpFirst: 'Back up first',
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
     confirm: 'Delete everything',
     deleting: 'Deleting all data',
+    failed: 'Couldn’t delete your data, so nothing was changed. Try again.',
     done: 'All data deleted',
     cleanupFailed:
         'Your data is deleted, but some notifications or temporary files may remain. Delete again to remove them.',

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react'
+import { Text } from 'react-native-paper'
+import type { RestorePreview } from '../../actions/restorePreview'
+import { ConfirmDialog } from '../../components/ConfirmDialog'
+import { Notice } from '../../components/Notice'
+import { useLocalization } from '../../context/localization'
+import { useAppTheme } from '../../theme/theme'
+import { formatDateTime } from './backupText'
+import { SummaryComparison } from './SummaryComparison'
+
+interface RestorePreviewDialogProps {
+    title: string
+    preview: RestorePreview
+    onConfirm: () => void
+    onDismiss: () => void
+}
+
+export function RestorePreviewDialog({
+    preview,
+    ...dialogProps
+}: Readonly<RestorePreviewDialogProps>): ReactNode {
+    const localization = useLocalization()
+    const { t } = localization
+    const { colors } = useAppTheme()
+    const { backup, backupSummary, currentSummary, newerEntryCount } = preview
+
+    return (
+        <ConfirmDialog
+            {...dialogProps}
+            isDestructive
+            message={t('backup.preview.createdAt', {
+                time: formatDateTime(localization, backup.createdAt),
+            })}
+            confirmLabel={t('backup.preview.confirm')}
+        >
+            {newerEntryCount > 0 && (
+                <Notice
+                    tone="error"
+                    message={t('backup.preview.newerEntries', { count: newerEntryCount })}
+                />
+            )}
+            <SummaryComparison current={currentSummary} restored={backupSummary} />
+            {backupSummary.hasOpenEntry && <Notice message={t('backup.preview.openEntry')} />}
+            <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
+                {t('backup.preview.explanation')}
+            </Text>
+        </ConfirmDialog>
+    )
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router'
+import type { ReactNode } from 'react'
+import { loadBackupStatus } from '../../actions/backupState'
+import { ListRow } from '../../components/ListRow'
+import { useLocalization } from '../../context/localization'
+import { useAppStore } from '../../store/appStore'
+import { useQuery } from '../../store/useQuery'
+import { describeLastBackup } from '../backup/backupText'
+
+export function BackupRow(): ReactNode {
+    const localization = useLocalization()
+    const { t } = localization
+    const today = useAppStore((state) => state.today)
+    const status = useQuery(loadBackupStatus).data
+    const hasFailed = Boolean(status?.automaticBackup?.failure)
+    const lastBackupText = status && describeLastBackup(localization, status.lastBackupAt, today)
+
+    return (
+        <ListRow
+            hasChevron
+            icon="content-save-outline"
+            title={t('backup.title')}
+            description={hasFailed ? t('backup.automatic.failed') : lastBackupText}
+            hasError={hasFailed}
+            onPress={() => {
+                router.push('/backup')
+            }}
+        />
+    )
+}
