@@ -1,6 +1,6 @@
 import { parseTime } from '../../test/time'
 import { HOUR_MS } from './duration'
-import { getTargetProgress } from './target'
+import { getTargetProgress, parseTargetMinutes } from './target'
 
 function buildWorkdayRunningSince(start) {
     return {
@@ -45,5 +45,17 @@ describe('getTargetProgress', () => {
         const workday = buildWorkdayRunningSince('2026-06-10 13:00')
 
         expect(getTargetProgress(workday, parseTime('2026-06-10 12:00')).workedMs).toBe(3 * HOUR_MS)
+    })
+})
+
+describe('parseTargetMinutes', () => {
+    it.each([
+        ['7,5', 450],
+        ['24:00', 1440],
+        ['24:01', null],
+        ['0', null],
+        ['all day', null],
+    ])('reads "%s" as %s', (text, expectedMinutes) => {
+        expect(parseTargetMinutes(text)).toBe(expectedMinutes)
     })
 })

@@ -1,11 +1,17 @@
-import { MINUTE_MS } from './duration'
+import { MINUTE_MS, parseDurationMinutes } from './duration'
 import { findInEffect } from './effectiveDate'
 import { getLocalDate } from './localDate'
 import { appendShifts, findShiftInProgress, getExcludedActivityIds, type Shift } from './shift'
 import type { Activity, DailyTarget, EntrySpan, LocalDate } from './types'
 
 export const DEFAULT_TARGET_MINUTES = 8 * 60
-export const MAX_TARGET_MINUTES = 24 * 60
+const MAX_TARGET_MINUTES = 24 * 60
+
+/** Null unless `text` is a duration from one minute to 24 hours. */
+export function parseTargetMinutes(text: string): number | null {
+    const minutes = parseDurationMinutes(text)
+    return minutes !== null && minutes > 0 && minutes <= MAX_TARGET_MINUTES ? minutes : null
+}
 
 /** The target in effect on `date`, or null if there is none or it is turned off. */
 export function getTargetMinutes(targets: readonly DailyTarget[], date: LocalDate): number | null {

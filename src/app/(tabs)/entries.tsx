@@ -1,3 +1,1 @@
-export default function Route(): null {
-    return null
-}
+export { EntriesScreen as default } from '../../screens/entries/EntriesScreen'

@@ -11,7 +11,7 @@ export const entries: Translation<typeof english> = {
     upToDate: 'Bis {{date}}',
     backToLatest: 'Zu den neuesten',
     showNewer: 'Neuere Einträge anzeigen',
-    continued: '{{duration}} {{activity}}, begonnen am {{date}}',
+    continued: '{{activity}}, Fortsetzung vom {{date}}',
     row: {
         times: '{{start}} – {{end}}',
         now: 'jetzt',

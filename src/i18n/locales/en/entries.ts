@@ -8,7 +8,7 @@ export const entries = {
     upToDate: 'Up to {{date}}',
     backToLatest: 'Back to latest',
     showNewer: 'Show newer entries',
-    continued: '{{duration}} of {{activity}}, started {{date}}',
+    continued: '{{activity}}, continued from {{date}}',
     row: {
         times: '{{start}} – {{end}}',
         now: 'now',

@@ -1,1 +1,42 @@
-export const target = {}
+export const target = {
+    title: 'Daily target',
+    empty: {
+        title: 'No daily target',
+        message:
+            'Set the hours of a working day to see when you’re done, and how far ahead or behind you are.',
+    },
+    set: 'Set a target',
+    change: 'Change target',
+    edit: 'Edit target',
+    editFrom: 'Edit the target from {{date}}',
+    deleteFrom: 'Delete the change from {{date}}',
+    aDay: 'Per working day',
+    balance: 'Balance',
+    explanation:
+        'Each day that you work adds its hours minus the target to your balance. Days off and today don’t count. A night shift belongs to the day on which it starts.',
+    hours: 'Hours per day',
+    hoursError: 'Type a duration up to 24 hours, like 8:00 or 7.5',
+    effectiveDate: 'Applies from',
+    effectiveDateHint: 'Earlier days stay as they are.',
+    replacesHint: 'Replaces the change that you already have on this date.',
+    startingBalance: 'Starting balance',
+    startingBalanceMessage: 'The hours that you were ahead or behind before your first target.',
+    direction: 'Ahead or behind',
+    ahead: 'Ahead',
+    behind: 'Behind',
+    startingHours: 'Hours',
+    startingHoursError: 'Type a duration like 12:30 or 12.5',
+    turnOff: 'Turn off',
+    turnOffTitle: 'Turn off the daily target?',
+    turnOffMessage:
+        'The balance is hidden and stops changing from today. Planned changes are removed. If you set a target again, the balance continues.',
+    activities: 'Counts toward the target',
+    activitiesHint: 'These switches apply to past days too.',
+    archivedActivity: 'Archived',
+    history: 'History',
+    historyValue: '{{duration}} a day',
+    from: 'From {{date}}',
+    deleteTitle: 'Delete this change?',
+    deleteMessage:
+        'Days from {{date}} use the target before it, if there is one. Your balance may change.',
+} as const

@@ -1,0 +1,1 @@
+export { TargetScreen as default } from '../screens/target/TargetScreen'

@@ -1,0 +1,97 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { BreakLabel } from '../../components/BreakLabel'
+import { Button } from '../../components/Button'
+import { useLocalization } from '../../context/localization'
+import type { TimeEntry } from '../../domain/types'
+import { useNow } from '../../store/useNow'
+import { useAppTheme } from '../../theme/theme'
+import { FAB_CLEARANCE, RADIUS, SPACING } from '../../theme/tokens'
+import { ContinuedRow } from './ContinuedRow'
+import { DayHeader } from './DayHeader'
+import { buildListItems, type ListItem } from './listItems'
+import { SwipeableEntryRow } from './SwipeableEntryRow'
+import type { EntryPages } from './useEntryPages'
+import { hasFilter, hasSearchText } from './useEntryView'
+
+interface EntryListProps {
+    pages: EntryPages
+    onDelete: (entry: TimeEntry) => void
+}
+
+export function EntryList({ pages, onDelete }: Readonly<EntryListProps>): ReactNode {
+    const { t } = useLocalization()
+    const { colors } = useAppTheme()
+    const nowMs = useNow()
+    const { view, days, loadOlder, loadNewer } = pages
+
+    function renderItem({ item }: { item: ListItem }): ReactNode {
+        if (item.type === 'header') return <DayHeader day={item.day} nowMs={nowMs} />
+
+        const rowProps = { entry: item.entry, date: item.date, nowMs }
+        return (
+            <View
+                style={[
+                    styles.cardRow,
+                    item.isFirst && styles.firstRow,
+                    item.isLast && styles.lastRow,
+                    { backgroundColor: colors.surfaceContainer },
+                ]}
+            >
+                {item.type === 'continued' ? (
+                    <ContinuedRow {...rowProps} />
+                ) : (
+                    <SwipeableEntryRow
+                        {...rowProps}
+                        isOverlapping={item.isOverlapping}
+                        isNoteShown={hasSearchText(view)}
+                        onDelete={onDelete}
+                    />
+                )}
+                <BreakLabel breakMs={item.breakMs} />
+            </View>
+        )
+    }
+
+    return (
+        <FlashList
+            key={view.id}
+            testID="entry-list"
+            data={buildListItems(days, hasFilter(view), nowMs)}
+            renderItem={renderItem}
+            keyExtractor={(item) => item.key}
+            getItemType={(item) => item.type}
+            onEndReached={loadOlder}
+            onEndReachedThreshold={1}
+            // At the very top of the latest entries, a new day must come into view.
+            maintainVisibleContentPosition={{
+                autoscrollToTopThreshold: view.jumpDate === null ? SPACING.sm : undefined,
+            }}
+            ListHeaderComponent={
+                loadNewer && (
+                    <Button
+                        variant="text"
+                        icon="arrow-up"
+                        label={t('entries.showNewer')}
+                        onPress={loadNewer}
+                    />
+                )
+            }
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+        />
+    )
+}
+
+const styles = StyleSheet.create({
+    content: { paddingHorizontal: SPACING.lg, paddingBottom: FAB_CLEARANCE },
+    cardRow: { overflow: 'hidden' },
+    firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+    lastRow: {
+        marginBottom: SPACING.sm,
+        borderBottomLeftRadius: RADIUS.card,
+        borderBottomRightRadius: RADIUS.card,
+    },
+})
