@@ -10,6 +10,7 @@ export interface PayRateQueries {
 export interface PayRateTable extends PayRateQueries {
     insert(rates: readonly PayRate[]): Promise<void>
     delete(activityId: string, effectiveDate: LocalDate): Promise<void>
+    deleteAll(): Promise<void>
 }
 
 const COLUMNS = [
@@ -33,6 +34,9 @@ export function createPayRateTable(database: Database): PayRateTable {
                 'DELETE FROM payRates WHERE activityId = ? AND effectiveDate = ?',
                 [activityId, effectiveDate],
             )
+        },
+        async deleteAll() {
+            await database.runAsync('DELETE FROM payRates', [])
         },
     }
 }

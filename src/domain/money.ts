@@ -39,6 +39,11 @@ export function parseFixedPoint(text: string, decimals: number): number | null {
     return Number(wholeDigits + fractionDigits.padEnd(decimals, '0'))
 }
 
+/** The inverse of `parseFixedPoint`. It has no grouping and only ASCII digits, unlike Intl's output. */
+export function formatFixedPoint(value: number, decimals: number, separator: string): string {
+    return (value / 10 ** decimals).toFixed(decimals).replace('.', separator)
+}
+
 export function parseMoney(text: string, currencyCode: string): number | null {
     return parseFixedPoint(text, getCurrencyDecimals(currencyCode))
 }

@@ -1,0 +1,1 @@
+export { RateEditorScreen as default } from '../../screens/rates/RateEditorScreen'
