@@ -3,6 +3,7 @@ import type { Backup } from '../formats/backup'
 import type * as BackupParser from '../formats/backupParser'
 import type { ActionContext } from './context'
 import { pickTextFile } from './pickTextFile'
+import { yieldToEventLoop } from './yieldToEventLoop'
 
 export interface DataSummary {
     entryCount: number
@@ -69,8 +70,7 @@ async function buildPreview(
 ): Promise<RestorePreviewResult> {
     const result = await loadBackupParser().parseBackup(text, (fraction) => {
         onProgress?.(fraction)
-        // Lets React render the progress.
-        return new Promise((resolve) => setTimeout(resolve, 0))
+        return yieldToEventLoop()
     })
     if (result.status === 'invalid') return { status: 'refused', refusal: result.error }
 

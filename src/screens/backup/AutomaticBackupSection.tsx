@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react'
-import {
-    disableAutomaticBackup,
-    enableAutomaticBackup,
-    runAutomaticBackup,
-} from '../../actions/automaticBackup'
+import { disableAutomaticBackup, enableAutomaticBackup } from '../../actions/automaticBackup'
 import type { BackupStatus } from '../../actions/backupState'
 import { ListRow } from '../../components/ListRow'
-import { Notice } from '../../components/Notice'
-import { Section } from '../../components/Section'
+import { Caption, Section } from '../../components/Section'
 import { SwitchRow } from '../../components/SwitchRow'
 import { useLocalization } from '../../context/localization'
 import type { RunProgressAction } from '../../store/useProgressAction'
@@ -29,22 +24,12 @@ export function AutomaticBackupSection({
         void runProgressAction(t('backup.creating'), enableAutomaticBackup)
     }
 
-    function retryBackup(): void {
-        void runProgressAction(t('backup.creating'), runAutomaticBackup)
-    }
-
-    const actionByFailure = {
-        storageFull: { label: t('common.retry'), onPress: retryBackup },
-        writeFailed: { label: t('backup.automatic.pickDirectory'), onPress: pickDirectory },
-    }
-
     return (
         <>
             <Section title={t('backup.automatic.section')}>
                 <SwitchRow
                     icon="autorenew"
                     title={t('backup.automatic.toggle')}
-                    description={t('backup.automatic.description')}
                     isOn={automaticBackup !== null}
                     onChange={(isOn) => {
                         if (isOn) pickDirectory()
@@ -62,13 +47,7 @@ export function AutomaticBackupSection({
                     />
                 )}
             </Section>
-            {automaticBackup?.failure && (
-                <Notice
-                    tone="error"
-                    message={t(`backup.automatic.failure.${automaticBackup.failure}`)}
-                    action={actionByFailure[automaticBackup.failure]}
-                />
-            )}
+            <Caption>{t('backup.automatic.description')}</Caption>
         </>
     )
 }

@@ -6,6 +6,7 @@ import { Screen } from '../../components/Screen'
 import { useLocalization } from '../../context/localization'
 import { useProgressAction } from '../../store/useProgressAction'
 import { useQuery } from '../../store/useQuery'
+import { AutomaticBackupFailureNotice } from './AutomaticBackupFailureNotice'
 import { AutomaticBackupSection } from './AutomaticBackupSection'
 import { BackupFileCard } from './BackupFileCard'
 import { RestoreSection } from './RestoreSection'
@@ -20,6 +21,12 @@ export function BackupScreen(): ReactNode {
             <QueryView query={statusQuery}>
                 {(status) => (
                     <>
+                        {status.automaticBackup?.failure && (
+                            <AutomaticBackupFailureNotice
+                                failure={status.automaticBackup.failure}
+                                runProgressAction={runProgressAction}
+                            />
+                        )}
                         <BackupFileCard
                             lastBackupAt={status.lastBackupAt}
                             runProgressAction={runProgressAction}

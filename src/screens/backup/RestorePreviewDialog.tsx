@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react'
-import { Text } from 'react-native-paper'
 import type { RestorePreview } from '../../actions/restorePreview'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { Notice } from '../../components/Notice'
 import { useLocalization } from '../../context/localization'
-import { useAppTheme } from '../../theme/theme'
 import { formatDateTime } from './backupText'
 import { SummaryComparison } from './SummaryComparison'
 
@@ -21,14 +19,13 @@ export function RestorePreviewDialog({
 }: Readonly<RestorePreviewDialogProps>): ReactNode {
     const localization = useLocalization()
     const { t } = localization
-    const { colors } = useAppTheme()
     const { backup, backupSummary, currentSummary, newerEntryCount } = preview
 
     return (
         <ConfirmDialog
             {...dialogProps}
             isDestructive
-            message={t('backup.preview.createdAt', {
+            message={t('backup.preview.message', {
                 time: formatDateTime(localization, backup.createdAt),
             })}
             confirmLabel={t('backup.preview.confirm')}
@@ -41,9 +38,6 @@ export function RestorePreviewDialog({
             )}
             <SummaryComparison current={currentSummary} restored={backupSummary} />
             {backupSummary.hasOpenEntry && <Notice message={t('backup.preview.openEntry')} />}
-            <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-                {t('backup.preview.explanation')}
-            </Text>
         </ConfirmDialog>
     )
 }

@@ -20,7 +20,7 @@ export const backup: Translation<typeof english> = {
         section: 'Automatische Sicherung',
         toggle: 'Automatisch sichern',
         description:
-            'Nach jedem Ausstempeln und wenn du die App nach Änderungen verlässt. Behält die letzten 7 Tage.',
+            'Speichert in einen Ordner deiner Wahl: nach jedem Ausstempeln und wenn du die App nach Änderungen verlässt. Die letzten 7 Tage bleiben erhalten.',
         directory: 'Ordner',
         unnamedDirectory: 'Der von dir gewählte Ordner',
         pickDirectory: 'Ordner wählen',
@@ -52,7 +52,8 @@ export const backup: Translation<typeof english> = {
     },
     preview: {
         title: { file: 'Diese Sicherung verwenden?', replacedData: 'Diese Daten zurückholen?' },
-        createdAt: 'Gesichert am {{time}}',
+        message:
+            'Stand: {{time}}. Alles auf diesem Handy wird ersetzt, auch die Einstellungen. Bis zur nächsten Wiederherstellung oder „Alle Daten löschen“ kannst du das rückgängig machen.',
         current: 'Jetzt',
         restored: 'Danach',
         rowLabel: '{{label}}: jetzt {{current}}, danach {{restored}}',
@@ -68,8 +69,6 @@ export const backup: Translation<typeof english> = {
         newerEntries_other:
             '{{count}} Einträge auf diesem Handy sind neuer und werden ebenfalls ersetzt.',
         openEntry: 'Beim Sichern warst du eingestempelt. Dieser Eintrag läuft danach weiter.',
-        explanation:
-            'Alles auf diesem Handy wird ersetzt, auch die Einstellungen. Bis zur nächsten Wiederherstellung oder bis „Alle Daten löschen“ kannst du die ersetzten Daten zurückholen.',
         confirm: 'Ersetzen',
     },
     refusal: {
@@ -87,12 +86,13 @@ export const backup: Translation<typeof english> = {
             'Die Sicherung ist beschädigt und nicht lesbar. Wähle eine andere Kopie oder eine frühere Sicherung.',
         newer: 'Die Sicherung stammt aus einer neueren Version von Hourmark. Aktualisiere die App und versuch es noch einmal.',
         invalidValue:
-            'Die Sicherung ist beschädigt: Ein Wert fehlt oder ist unzulässig ({{path}}).',
-        duplicate: 'Die Sicherung ist widersprüchlich: Etwas kommt doppelt vor ({{path}}).',
+            'Die Sicherung ist beschädigt: Ein Wert fehlt oder ist unzulässig ({{path}}). Wähle eine andere Sicherung.',
+        duplicate:
+            'Die Sicherung ist widersprüchlich: Etwas kommt doppelt vor ({{path}}). Wähle eine andere Sicherung.',
         unknownActivity:
-            'Die Sicherung ist widersprüchlich: Sie verweist auf eine Tätigkeit, die sie nicht enthält ({{path}}).',
+            'Die Sicherung ist widersprüchlich: Sie verweist auf eine Tätigkeit, die sie nicht enthält ({{path}}). Wähle eine andere Sicherung.',
         secondOpenEntry:
-            'Die Sicherung ist widersprüchlich: Mehr als ein Eintrag läuft ({{path}}).',
+            'Die Sicherung ist widersprüchlich: Mehr als ein Eintrag läuft ({{path}}). Wähle eine andere Sicherung.',
     },
     path: {
         item: 'Nr. {{itemNumber}}',

@@ -17,7 +17,7 @@ export const backup = {
         section: 'Automatic backup',
         toggle: 'Back up automatically',
         description:
-            'After each clock-out, and when you leave the app with changes. Keeps the last 7 days.',
+            'Saves to a folder that you pick, after each clock-out and when you leave the app with changes. The last 7 days are kept.',
         directory: 'Folder',
         unnamedDirectory: 'The folder that you picked',
         pickDirectory: 'Pick folder',
@@ -48,7 +48,8 @@ export const backup = {
     },
     preview: {
         title: { file: 'Restore this backup?', replacedData: 'Bring back this data?' },
-        createdAt: 'Saved {{time}}',
+        message:
+            'Saved {{time}}. It replaces everything on this phone, settings included. You can undo that until the next restore or “Delete all data”.',
         current: 'Now',
         restored: 'After',
         rowLabel: '{{label}}: now {{current}}, afterwards {{restored}}',
@@ -62,8 +63,6 @@ export const backup = {
         newerEntries_one: '{{count}} entry on this phone is newer and will be replaced too.',
         newerEntries_other: '{{count}} entries on this phone are newer and will be replaced too.',
         openEntry: 'You were clocked in when it was saved, so that entry will be running again.',
-        explanation:
-            'It replaces everything on this phone, settings included. You can bring the replaced data back until the next restore or “Delete all data”.',
         confirm: 'Replace',
     },
     refusal: {
@@ -79,12 +78,14 @@ export const backup = {
             'The backup is incomplete: its end is missing. Copy or download it again, or pick an earlier one.',
         malformed: 'The backup is damaged and can’t be read. Pick another copy or an earlier one.',
         newer: 'The backup was made by a newer version of Hourmark. Update the app, then try again.',
-        invalidValue: 'The backup is damaged: a value is missing or not allowed ({{path}}).',
-        duplicate: 'The backup is inconsistent: something is in it twice ({{path}}).',
+        invalidValue:
+            'The backup is damaged: a value is missing or not allowed ({{path}}). Pick another backup.',
+        duplicate:
+            'The backup is inconsistent: something is in it twice ({{path}}). Pick another backup.',
         unknownActivity:
-            'The backup is inconsistent: it refers to an activity that it does not contain ({{path}}).',
+            'The backup is inconsistent: it refers to an activity that it does not contain ({{path}}). Pick another backup.',
         secondOpenEntry:
-            'The backup is inconsistent: more than one entry is in progress ({{path}}).',
+            'The backup is inconsistent: more than one entry is in progress ({{path}}). Pick another backup.',
     },
     path: {
         item: 'no. {{itemNumber}}',

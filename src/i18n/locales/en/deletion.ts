@@ -9,7 +9,7 @@ export const deletion = {
         reminders: 'Reminders and their notifications',
         settings: 'Settings, and the data kept by a restore',
     },
-    turnsOff: 'Automatic backup and automation links are turned off.',
+    turnsOff: 'Automatic backup and automation links will be turned off too.',
     backUpFirst: 'Back up first',
     confirmationWord: 'DELETE',
     confirmationLabel: 'Type {{word}} to confirm',
