@@ -121,6 +121,12 @@ describe('saveManualEntry', () => {
 })
 
 describe('previewManualEntry', () => {
+    it('returns null without times', async () => {
+        const context = await createTestContext()
+
+        expect(await previewManualEntry(context, { times: null })).toBeNull()
+    })
+
     it.each([
         ['08:30', '09:30', 'outsideEntry'],
         ['09:00', '09:30', 'outsideEntry'],
@@ -131,8 +137,10 @@ describe('previewManualEntry', () => {
         const context = await createTestContext()
 
         const result = await previewManualEntry(context, {
-            range: buildRange('09:00', '17:00'),
-            breakRange: buildRange(start, end),
+            times: {
+                range: buildRange('09:00', '17:00'),
+                breakRange: buildRange(start, end),
+            },
         })
 
         expect(result).toEqual({ status: 'invalidBreak', error: { kind } })
@@ -142,8 +150,13 @@ describe('previewManualEntry', () => {
         const context = await createTestContext()
 
         const result = await previewManualEntry(context, {
-            range: { startAt: parseTime('2026-06-09 13:00'), endAt: parseTime('2026-06-10 14:00') },
-            breakRange: buildRange('02:00', '06:00'),
+            times: {
+                range: {
+                    startAt: parseTime('2026-06-09 13:00'),
+                    endAt: parseTime('2026-06-10 14:00'),
+                },
+                breakRange: buildRange('02:00', '06:00'),
+            },
         })
 
         expect(result).toEqual({ status: 'invalid', error: { kind: 'tooLong' } })

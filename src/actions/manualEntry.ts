@@ -11,6 +11,8 @@ import {
     type ManualValidation,
 } from '../domain/manualEntry'
 import { createManualForm, createRepeatForm } from '../domain/manualEntryDefaults'
+import type { TimeEntry } from '../domain/types'
+import type { Services } from '../services/services'
 import type { ActionContext } from './context'
 
 /** Route parameters. They can come from a link, so an unusable value is ignored. */
@@ -52,15 +54,33 @@ async function validateManualTimes(
     return checkManualTimes(times, entries, nowMs)
 }
 
-/** What saving `times` would result in. */
-export function previewManualEntry(
+/** What saving `times` would result in. Null while the form has no complete times. */
+export async function previewManualEntry(
     { repository, services }: ActionContext,
-    times: ManualTimes,
-): Promise<ManualValidation> {
-    return validateManualTimes(repository, times, services.getNowMs())
+    { times }: { times: ManualTimes | null },
+): Promise<ManualValidation | null> {
+    return times && validateManualTimes(repository, times, services.getNowMs())
 }
 
-/** Saves one entry, or two around a break, if the result is valid. */
+/** One entry, or two around a break. */
+function buildEntries(services: Services, input: ManualEntryInput, nowMs: number): TimeEntry[] {
+    const entry = createEntry(
+        {
+            ...input.range,
+            id: services.createId(),
+            activityId: input.activityId,
+            source: 'manual',
+            note: normalizeNote(input.noteText),
+            isNotePrivate: input.isNotePrivate,
+        },
+        nowMs,
+    )
+    return input.breakRange
+        ? splitAroundGap(entry, input.breakRange, services.createId(), nowMs)
+        : [entry]
+}
+
+/** Writes only if the result is valid. */
 export function saveManualEntry(
     { repository, services }: ActionContext,
     input: ManualEntryInput,
@@ -68,24 +88,11 @@ export function saveManualEntry(
     return repository.runTransaction(async (transaction) => {
         const nowMs = services.getNowMs()
         const validation = await validateManualTimes(transaction, input, nowMs)
-        if (validation.status !== 'valid') return validation
-
-        const entry = createEntry(
-            {
-                ...validation.range,
-                id: services.createId(),
-                activityId: input.activityId,
-                source: 'manual',
-                note: normalizeNote(input.noteText),
-                isNotePrivate: input.isNotePrivate,
-            },
-            nowMs,
-        )
-        await transaction.entries.insert(
-            validation.breakRange
-                ? splitAroundGap(entry, validation.breakRange, services.createId(), nowMs)
-                : [entry],
-        )
+        if (validation.status === 'valid') {
+            await transaction.entries.insert(
+                buildEntries(services, { ...input, ...validation }, nowMs),
+            )
+        }
         return validation
     })
 }

@@ -1,15 +1,10 @@
 import type { ReactNode } from 'react'
 import { useLocalization } from '../context/localization'
-import type { GapError } from '../domain/entrySplit'
-import { inferDate, type TimeInput, type WallTimeInput } from '../domain/wallTimeInput'
+import type { BreakInput, GapError } from '../domain/entrySplit'
+import { inferDate, type WallTimeInput } from '../domain/wallTimeInput'
 import { FieldRow } from './FieldRow'
 import { Notice } from './Notice'
 import { ClockChangeNotice, WallTimeField } from './WallTimeField'
-
-interface BreakInput {
-    start: WallTimeInput
-    end: TimeInput
-}
 
 interface BreakFieldsProps {
     value: BreakInput

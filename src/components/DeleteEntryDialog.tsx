@@ -4,6 +4,7 @@ import { useLocalization } from '../context/localization'
 import { getLocalDate } from '../domain/localDate'
 import type { TimeEntry } from '../domain/types'
 import { useAppStore } from '../store/appStore'
+import { useActivity } from '../store/useActivity'
 import { useRunAction } from '../store/useRunAction'
 import { ConfirmDialog } from './ConfirmDialog'
 
@@ -22,9 +23,7 @@ export function DeleteEntryDialog({
     const { t, formatter } = useLocalization()
     const runAction = useRunAction()
     const showToast = useAppStore((state) => state.showToast)
-    const activity = useAppStore((state) =>
-        state.activities.find(({ id }) => id === entry.activityId),
-    )
+    const activity = useActivity(entry.activityId)
 
     async function confirmDeletion(): Promise<void> {
         onClose()
@@ -42,7 +41,7 @@ export function DeleteEntryDialog({
             isDestructive
             title={t('entryForm.delete.title')}
             message={t('entryForm.delete.message', {
-                activity: activity?.name,
+                activity: activity?.name ?? '',
                 date: formatter.formatDate(getLocalDate(entry.startAt), 'weekdayDate'),
                 start: formatter.formatTime(entry.startAt),
                 end:

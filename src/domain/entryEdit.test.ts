@@ -1,6 +1,6 @@
-import { buildEntry, WORK_ID } from '../../test/builders'
+import { buildActivity, buildEntry, WORK_ID } from '../../test/builders'
 import { parseTime } from '../../test/time'
-import { getEntryChanges } from './entryEdit'
+import { getEntryChanges, listSelectableActivities } from './entryEdit'
 import { createWallTimeInput } from './wallTimeInput'
 
 function buildStoredEntry() {
@@ -10,6 +10,20 @@ function buildStoredEntry() {
 function buildInput(time: string) {
     return createWallTimeInput(parseTime(`2026-06-10 ${time}`))
 }
+
+describe('listSelectableActivities', () => {
+    it('leaves out every archived activity but the current one', () => {
+        const activities = [
+            buildActivity({ name: 'Active' }),
+            buildActivity({ name: 'Current', id: 'current', archived: true }),
+            buildActivity({ name: 'Archived', archived: true }),
+        ]
+
+        const names = listSelectableActivities(activities, 'current').map(({ name }) => name)
+
+        expect(names).toEqual(['Active', 'Current'])
+    })
+})
 
 describe('getEntryChanges', () => {
     it('is empty for an untouched form', () => {

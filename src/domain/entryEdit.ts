@@ -1,7 +1,7 @@
 import { normalizeNote } from './entry'
 import type { EntryTimes, TimeProposal } from './entryValidation'
-import type { TimeEntry } from './types'
-import { getUtcOffsetMin } from './wallTime'
+import { getOffsetForNewStart } from './recordedTime'
+import type { Activity, TimeEntry } from './types'
 import { floorToMinute, getInputInstant, type WallTimeInput } from './wallTimeInput'
 
 /** The fields of the edit form that the user has touched. The others follow the stored entry. */
@@ -21,6 +21,14 @@ export interface TimeChanges {
 /** Only the values that differ from the stored entry. */
 export type EntryChanges = TimeChanges &
     Partial<Pick<TimeEntry, 'activityId' | 'note' | 'isNotePrivate'>>
+
+/** An archived activity is offered only to the entry that already has it. */
+export function listSelectableActivities(
+    activities: readonly Activity[],
+    currentActivityId: string,
+): Activity[] {
+    return activities.filter(({ id, archived }) => !archived || id === currentActivityId)
+}
 
 /** A field that shows the minute of `storedMs` stands for that exact instant. */
 function resolveEditedInstant(input: WallTimeInput, storedMs: number | null): number | null {
@@ -62,15 +70,6 @@ export function buildEditProposal(entry: TimeEntry, changes: TimeChanges): TimeP
         source: entry.source,
         editedEntry: entry,
     }
-}
-
-export function isRecordedInOtherZone(entry: TimeEntry): boolean {
-    return entry.tzOffsetMin !== getUtcOffsetMin(entry.startAt)
-}
-
-/** The device's zone says nothing about an entry that was recorded in another one. */
-export function getOffsetForNewStart(entry: TimeEntry, startAt: number): number {
-    return isRecordedInOtherZone(entry) ? entry.tzOffsetMin : getUtcOffsetMin(startAt)
 }
 
 /** The columns to write when `entry` gets `times`. An end closes the open entry. */

@@ -3,7 +3,8 @@ import { buildEntry } from '../../test/builders'
 import { parseTime } from '../../test/time'
 import { DAY_MS } from './duration'
 import { getDurationMs } from './entry'
-import { splitAroundGap, suggestBreak, suggestSplitTime } from './entrySplit'
+import { inferDateInRange, splitAroundGap, suggestBreak, suggestSplitTime } from './entrySplit'
+import { resolveTimePair } from './manualEntry'
 import { buildReport } from './report'
 import type { TimeEntry } from './types'
 
@@ -81,6 +82,22 @@ describe('suggestBreak', () => {
         ['08:00', '16:00', '12:00', '12:30'],
         ['09:00', '10:00', '09:30', '09:45'],
     ])('in %s–%s suggests %s–%s', (start, end, expectedStart, expectedEnd) => {
-        expect(suggestBreak(buildRange(start, end))).toEqual(buildRange(expectedStart, expectedEnd))
+        const input = suggestBreak(buildRange(start, end))
+
+        expect(resolveTimePair(input.start, input.end)).toEqual(
+            buildRange(expectedStart, expectedEnd),
+        )
+    })
+})
+
+describe('inferDateInRange', () => {
+    it.each([
+        ['replaces the date in a night shift', '2026-06-02 06:00', '2026-06-02'],
+        ['keeps the date in an entry of 71 h', '2026-06-04 21:00', '2026-06-03'],
+    ])('%s', (_title, end, expectedDate) => {
+        const range = { startAt: parseTime('2026-06-01 22:00'), endAt: parseTime(end) }
+        const input = { date: '2026-06-03', time: { hour: 2, minute: 0 }, occurrence: null }
+
+        expect(inferDateInRange(input, range).date).toBe(expectedDate)
     })
 })

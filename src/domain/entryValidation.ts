@@ -97,11 +97,21 @@ export function checkEntryTimes<EndAt extends number | null>(
     const neighbors = entries.filter((entry) => entry.id !== proposal.editedEntry?.id)
     const snappedTimes = snapToNeighbors(proposal, neighbors)
     // An entry that ends seconds after its start can have both ends in the minute of the snap.
-    const isOrdered = snappedTimes.endAt === null || snappedTimes.endAt > snappedTimes.startAt
+    const isOrdered = (snappedTimes.endAt ?? Infinity) > snappedTimes.startAt
     const { startAt, endAt } = isOrdered ? snappedTimes : proposal
 
     const overlappingEntry = findOverlappingEntry({ startAt, endAt }, neighbors, nowMs)
     return overlappingEntry
         ? { status: 'invalid', error: { kind: 'overlap', otherStartAt: overlappingEntry.startAt } }
         : { status: 'valid', startAt, endAt }
+}
+
+/** Whether the start is among the fields to correct for `error`. */
+export function isStartError(error: EntryTimeError | null): boolean {
+    return error?.kind === 'startInFuture' || error?.kind === 'overlap'
+}
+
+/** Whether the end is among the fields to correct for `error`. */
+export function isEndError(error: EntryTimeError | null): boolean {
+    return error !== null && error.kind !== 'startInFuture'
 }

@@ -1,7 +1,8 @@
 import { WORK_ID } from '../../test/builders'
 import { parseTime } from '../../test/time'
 import { formatDuration } from './duration'
-import { getWorkedMs, resolveManualTimes, type ManualEntryForm } from './manualEntry'
+import { getWorkedMs, resolveManualTimes, switchEndMode, type ManualEntryForm } from './manualEntry'
+import { addSuggestedBreak } from './manualEntryDefaults'
 import type { Occurrence } from './wallTimeInput'
 
 function buildTimeInput(text: string, occurrence: Occurrence | null = null) {
@@ -91,7 +92,48 @@ describe('duration', () => {
     })
 })
 
+describe('switchEndMode', () => {
+    it('fills the duration from the end time', () => {
+        const form = switchEndMode(buildForm('2026-06-09', '19:00', '07:30'), 'duration')
+
+        expect(form).toMatchObject({ endMode: 'duration', durationText: '12:30' })
+    })
+
+    it('fills the end time from the duration', () => {
+        const fields = { endMode: 'duration', durationText: '90m' } as const
+
+        const form = switchEndMode(buildForm('2026-06-09', '13:00', '17:00', fields), 'endTime')
+
+        expect(form).toMatchObject({ endMode: 'endTime', end: buildTimeInput('14:30') })
+    })
+
+    it('keeps the end time when the duration is unreadable', () => {
+        const fields = { endMode: 'duration', durationText: 'soon' } as const
+
+        const form = switchEndMode(buildForm('2026-06-09', '13:00', '17:00', fields), 'endTime')
+
+        expect(form).toMatchObject({ endMode: 'endTime', end: buildTimeInput('17:00') })
+    })
+})
+
 describe('break', () => {
+    it('is suggested in the middle of the entry', () => {
+        const form = addSuggestedBreak(buildForm('2026-06-09', '08:00', '16:00'))
+
+        expect(form.breakInput).toMatchObject({
+            start: buildTimeInput('12:00'),
+            end: buildTimeInput('12:30'),
+        })
+    })
+
+    it('starts empty while the entry has no end', () => {
+        const end = { time: null, occurrence: null }
+
+        const form = addSuggestedBreak(buildForm('2026-06-09', '08:00', '16:00', { end }))
+
+        expect(form.breakInput).toMatchObject({ start: { time: null }, end: { time: null } })
+    })
+
     it('leaves 7:30 of 09:00–17:00 after a break from 12:00 to 12:30', () => {
         const breakInput = { start: buildTimeInput('12:00'), end: buildTimeInput('12:30') }
 

@@ -1,4 +1,4 @@
-import { MINUTE_MS, parseDurationMinutes } from './duration'
+import { formatDuration, MINUTE_MS, parseDurationMinutes } from './duration'
 import { findBreakError, type GapError } from './entrySplit'
 import {
     checkEntryTimes,
@@ -7,11 +7,17 @@ import {
     type StoredTimes,
 } from './entryValidation'
 import type { TimeRange } from './types'
-import { getInputInstant, inferDate, type TimeInput, type WallTimeInput } from './wallTimeInput'
+import {
+    createWallTimeInput,
+    getInputInstant,
+    inferDate,
+    type TimeInput,
+    type WallTimeInput,
+} from './wallTimeInput'
 
 export type EndMode = 'endTime' | 'duration'
 
-export interface TimePairInput {
+interface TimePairInput {
     start: TimeInput
     end: TimeInput
 }
@@ -64,6 +70,15 @@ export function resolveManualTimes(form: ManualEntryForm): ManualTimes | null {
     const { start, end } = form.breakInput
     const breakRange = resolveTimePair(inferDate(start, form.start), end)
     return breakRange && { range, breakRange }
+}
+
+/** The field of the new mode takes over the end that the form had. */
+export function switchEndMode(form: ManualEntryForm, endMode: EndMode): ManualEntryForm {
+    const range = resolveManualRange(form)
+    if (range === null) return { ...form, endMode }
+    return endMode === 'duration'
+        ? { ...form, endMode, durationText: formatDuration(range.endAt - range.startAt) }
+        : { ...form, endMode, end: createWallTimeInput(range.endAt) }
 }
 
 export function getWorkedMs({ range, breakRange }: ManualTimes): number {

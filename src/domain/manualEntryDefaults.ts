@@ -1,8 +1,9 @@
 import { DAY_MS, formatDuration, HOUR_MS, MINUTE_MS } from './duration'
 import { getDurationMs, getEffectiveEndAt } from './entry'
+import { suggestBreak } from './entrySplit'
 import type { EntryTimes } from './entryValidation'
 import { addDays, getDateRange, getLocalDate } from './localDate'
-import type { ManualEntryForm } from './manualEntry'
+import { resolveManualRange, type ManualEntryForm } from './manualEntry'
 import type { LocalDate, TimeEntry, TimeRange } from './types'
 import { getTimeOfDay, resolveWallTime } from './wallTime'
 import { createWallTimeInput, floorToMinute, type TimeInput } from './wallTimeInput'
@@ -65,6 +66,13 @@ export function createManualForm(
         noteText: '',
         isNotePrivate: false,
     }
+}
+
+/** Suggests a break in the middle of the form's times, if it has any. */
+export function addSuggestedBreak(form: ManualEntryForm): ManualEntryForm {
+    const range = resolveManualRange(form)
+    const breakInput = range ? suggestBreak(range) : { start: EMPTY_TIME, end: EMPTY_TIME }
+    return { ...form, breakInput }
 }
 
 /** The wall times of `entry` on the latest other day on which they have begun. */

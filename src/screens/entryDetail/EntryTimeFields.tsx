@@ -1,0 +1,107 @@
+import type { ReactNode } from 'react'
+import { Button } from '../../components/Button'
+import { DateTimeFields } from '../../components/DateTimeFields'
+import { Notice } from '../../components/Notice'
+import { useLocalization } from '../../context/localization'
+import type { EntryDraft } from '../../domain/entryEdit'
+import { isEndError, isStartError, type EntryTimeError } from '../../domain/entryValidation'
+import { getLocalDate } from '../../domain/localDate'
+import { formatUtcOffset, getRecordedStart, isRecordedInOtherZone } from '../../domain/recordedTime'
+import type { TimeEntry } from '../../domain/types'
+import { createWallTimeInput, getInputInstant } from '../../domain/wallTimeInput'
+import { describeEntryTimeError } from '../../i18n/entryTimeError'
+
+interface EntryTimeFieldsProps {
+    entry: TimeEntry
+    draft: EntryDraft
+    error: EntryTimeError | null
+    /** An overlap of the stored times. It is marked but does not block saving. */
+    overlappingStartAt: number | null
+    nowMs: number
+    onChange: (fields: EntryDraft) => void
+}
+
+function RecordedTimeNotice({ entry }: Readonly<{ entry: TimeEntry }>): ReactNode {
+    const { t, formatter } = useLocalization()
+    const { date, time } = getRecordedStart(entry)
+    const message = t('entryForm.detail.recordedTime', {
+        date: formatter.formatDate(date, 'monthDay'),
+        time: formatter.formatTimeOfDay(time),
+        offset: formatUtcOffset(entry.tzOffsetMin),
+    })
+    return <Notice icon="earth" message={message} />
+}
+
+export function EntryTimeFields({
+    entry,
+    draft,
+    error,
+    overlappingStartAt,
+    nowMs,
+    onChange,
+}: Readonly<EntryTimeFieldsProps>): ReactNode {
+    const localization = useLocalization()
+    const { t } = localization
+    const endInput = draft.end ?? (entry.endAt === null ? null : createWallTimeInput(entry.endAt))
+    const endAt = endInput && getInputInstant(endInput)
+
+    return (
+        <>
+            <DateTimeFields
+                dateLabel={t('entryForm.detail.startDate')}
+                timeLabel={t('entryForm.start')}
+                value={draft.start ?? createWallTimeInput(entry.startAt)}
+                error={isStartError(error)}
+                maxDate={getLocalDate(nowMs)}
+                onChange={(start) => {
+                    onChange({ start })
+                }}
+            />
+            {endInput ? (
+                <DateTimeFields
+                    dateLabel={t('entryForm.detail.endDate')}
+                    timeLabel={t('entryForm.end')}
+                    value={endInput}
+                    error={isEndError(error)}
+                    onChange={(end) => {
+                        onChange({ end })
+                    }}
+                />
+            ) : (
+                <Button
+                    variant="tonal"
+                    icon="clock-end"
+                    label={t('entryForm.detail.setEnd')}
+                    onPress={() => {
+                        onChange({ end: createWallTimeInput(nowMs) })
+                    }}
+                />
+            )}
+            {error && <Notice tone="error" message={describeEntryTimeError(error, localization)} />}
+            {overlappingStartAt !== null && (
+                <Notice
+                    icon="alert-outline"
+                    message={describeEntryTimeError(
+                        { kind: 'overlap', otherStartAt: overlappingStartAt },
+                        localization,
+                    )}
+                />
+            )}
+            {!error && endAt !== null && endAt > nowMs && (
+                <Notice message={t('entryForm.futureEnd')} />
+            )}
+            {entry.endAt === null && endInput && (
+                <Notice
+                    message={t('entryForm.detail.closesEntry')}
+                    action={{
+                        label: t('entryForm.detail.keepRunning'),
+                        onPress: () => {
+                            onChange({ end: undefined })
+                        },
+                    }}
+                />
+            )}
+            {isRecordedInOtherZone(entry) && <RecordedTimeNotice entry={entry} />}
+        </>
+    )
+}
