@@ -5,6 +5,7 @@ import {
     type AlertState,
     type OneOffReminder,
 } from '../domain/alert'
+import { getItem } from '../domain/array'
 import { getLocalDate } from '../domain/localDate'
 import type { NotificationRequest } from '../domain/notification'
 import type { Activity, Reminder } from '../domain/types'
@@ -106,6 +107,7 @@ function buildStatusRequest(
     nowMs: number,
 ): NotificationRequest | null {
     if (clock.kind === 'out' || !settings.isStatusNotificationEnabled) return null
+    const activityIndex = activities.findIndex(({ id }) => id === clock.entry.activityId)
     const startDate = getLocalDate(clock.startAt)
     const time = formatter.formatTime(clock.startAt)
     return {
@@ -113,7 +115,7 @@ function buildStatusRequest(
         sourceId: STATUS_NOTIFICATION_ID,
         title: t(`reminders.status.${clock.kind}`),
         body: t('reminders.status.body', {
-            activity: activities.find(({ id }) => id === clock.entry.activityId)?.name,
+            activity: getItem(activities, activityIndex).name,
             start:
                 startDate === getLocalDate(nowMs)
                     ? time

@@ -9,6 +9,8 @@ import {
     type LimitExceeded,
 } from './alertState'
 import type { ActionContext } from './context'
+import { syncDevice } from './deviceSync'
+import { STATUS_NOTIFICATION_ID } from './notificationPlan'
 
 const MAX_HANDLED_RESPONSE_COUNT = 20
 
@@ -30,6 +32,15 @@ export function claimResponse(
         )
         return true
     })
+}
+
+/** Android keeps a reminder after a button press, and iOS removes the status notification after a tap. */
+export async function finishResponse(
+    context: ActionContext,
+    { notificationId }: NotificationResponse,
+): Promise<void> {
+    if (notificationId === STATUS_NOTIFICATION_ID) await syncDevice(context)
+    else await context.services.scheduler.dismiss(notificationId)
 }
 
 /** Repeats the weekly or one-off reminder `sourceId` once, replacing its earlier snooze. */

@@ -1,4 +1,4 @@
-import type { ReminderDelivery, TimeOfDay } from './types'
+import type { ReminderDelivery, ReminderKind, TimeOfDay } from './types'
 
 export type NotificationButton = 'clockIn' | 'clockOut' | 'startBreak' | 'resume' | 'snooze'
 
@@ -11,6 +11,15 @@ export const BUTTONS_BY_CATEGORY = {
 } as const satisfies Record<string, readonly NotificationButton[]>
 
 export type NotificationCategory = keyof typeof BUTTONS_BY_CATEGORY
+
+/** What Clock prompts for after a plain tap. */
+export const REMINDER_KIND_BY_CATEGORY: Record<NotificationCategory, ReminderKind | null> = {
+    clockInReminder: 'clockIn',
+    clockOutReminder: 'clockOut',
+    breakReminder: 'clockIn',
+    clockedInStatus: null,
+    onBreakStatus: null,
+}
 
 /** `status` is silent, and ongoing on Android. */
 export type NotificationChannel = ReminderDelivery | 'status'

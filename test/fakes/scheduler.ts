@@ -52,7 +52,7 @@ function excludeId(notifications: FakeNotification[], id: string): FakeNotificat
 }
 
 /** Starts as a fresh install on iOS: not yet asked for permission, and limited to 64. */
-export function createFakeScheduler(getNowMs: () => number = Date.now): FakeScheduler {
+export function createFakeScheduler(getNowMs: () => number): FakeScheduler {
     const listeners = new Set<(response: NotificationResponse) => void>()
     let launchResponse: NotificationResponse | null = null
 

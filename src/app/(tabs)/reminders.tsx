@@ -1,3 +1,1 @@
-export default function Route(): null {
-    return null
-}
+export { RemindersScreen as default } from '../../screens/reminders/RemindersScreen'

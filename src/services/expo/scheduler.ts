@@ -170,6 +170,7 @@ export function createExpoScheduler(): Scheduler {
         async requestNotificationPermission() {
             await Notifications.requestPermissionsAsync({
                 ios: { allowAlert: true, allowSound: true },
+                android: {},
             })
         },
         async requestExactAlarmPermission() {

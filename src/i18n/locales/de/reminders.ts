@@ -14,6 +14,7 @@ export const reminders: Translation<typeof english> = {
         today: 'Nächste: heute um {{time}}',
         tomorrow: 'Nächste: morgen um {{time}}',
         later: 'Nächste: {{date}} um {{time}}',
+        never: 'Nächste: nie',
     },
     notScheduled: 'Dein Handy hat diese Erinnerung nicht angenommen. Sie wird nicht ausgelöst.',
     syncFailed:
@@ -33,6 +34,8 @@ export const reminders: Translation<typeof english> = {
         newTitle: 'Neue Erinnerung',
         editTitle: 'Erinnerung',
         time: 'Uhrzeit',
+        timeRequired: 'Gib eine Uhrzeit ein oder wähle eine aus.',
+        limitTitle: 'Zu viele Erinnerungen',
         label: 'Bezeichnung (optional)',
         weekdays: 'Wiederholen am',
         kind: 'Erinnere mich ans',

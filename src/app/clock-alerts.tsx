@@ -1,0 +1,1 @@
+export { ClockAlertsScreen as default } from '../screens/reminders/ClockAlertsScreen'

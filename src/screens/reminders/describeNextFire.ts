@@ -1,0 +1,21 @@
+import { countDaysBetween, getLocalDate } from '../../domain/localDate'
+import { getNextFireAt, type WeeklyTime } from '../../domain/weeklyTime'
+import type { Localization } from '../../i18n/localization'
+
+/** `Next: tomorrow at 08:30` */
+export function describeNextFire(
+    weeklyTime: WeeklyTime,
+    nowMs: number,
+    { t, formatter }: Localization,
+): string {
+    const fireAt = getNextFireAt(weeklyTime, nowMs)
+    const fireDate = getLocalDate(fireAt)
+    const time = formatter.formatTime(fireAt)
+    const dayCount = countDaysBetween(getLocalDate(nowMs), fireDate)
+    if (dayCount === 0) return t('reminders.next.today', { time })
+    if (dayCount === 1) return t('reminders.next.tomorrow', { time })
+    return t('reminders.next.later', {
+        date: formatter.formatDate(fireDate, 'weekdayMonthDay'),
+        time,
+    })
+}
