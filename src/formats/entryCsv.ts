@@ -2,7 +2,7 @@ import { getItem } from '../domain/array'
 import type { ImportRow } from '../domain/importPlan'
 import { listUnassignedColumns } from './csv/columns'
 import { inferConventions } from './csv/conventions'
-import { findHeader } from './csv/header'
+import { findHeader, type Header } from './csv/header'
 import {
     FileError,
     RowError,
@@ -15,7 +15,13 @@ import { readRecords, splitLines } from './csv/records'
 import { createRowTextReader } from './csv/rowText'
 import { readRowTimes } from './csv/rowTimes'
 import type { DateOrder } from './csv/writtenDate'
-import { classifyRow, readWrittenRow, type WrittenRow } from './csv/writtenRow'
+import {
+    classifyRow,
+    hasShiftedCells,
+    readWrittenRow,
+    resemblesEntry,
+    type WrittenRow,
+} from './csv/writtenRow'
 
 export interface EntryCsvOptions {
     /** The order of day and month in dates such as 03/04/2026. By default the file has to show it. */
@@ -47,6 +53,15 @@ function collectRowError(content: EntryCsvContent, line: number, readRow: () => 
     }
 }
 
+function listEntriesAboveHeader(
+    lines: readonly string[],
+    header: Header,
+): CsvProblem<RowErrorCode>[] {
+    return [...readRecords(lines.slice(0, header.line - 1), header.delimiter)]
+        .filter(({ cells }) => cells !== null && resemblesEntry(cells, header))
+        .map(({ line }) => ({ line, code: 'aboveHeader', value: getItem(lines, line - 1) }))
+}
+
 function* readContent(text: string, options: EntryCsvOptions): Generator<number, EntryCsvContent> {
     const lines = splitLines(text)
     const header = findHeader(lines)
@@ -54,7 +69,7 @@ function* readContent(text: string, options: EntryCsvOptions): Generator<number,
     const content: EntryCsvContent = {
         status: 'read',
         rows: [],
-        errors: [],
+        errors: listEntriesAboveHeader(lines, header),
         warnings: [],
         ignoredColumnTitles: ignoredColumns.map((column) => column.title),
     }
@@ -67,8 +82,11 @@ function* readContent(text: string, options: EntryCsvOptions): Generator<number,
         collectRowError(content, line, () => {
             if (cells === null) throw new RowError('unclosedQuote', getItem(lines, line - 1))
             const kind = classifyRow(cells, line, header)
-            if (kind === 'entry') writtenRows.push(readWrittenRow(cells, line, header))
             if (kind === 'totals') content.warnings.push({ line, code: 'totalsRow', value: '' })
+            if (kind !== 'entry') return
+            if (hasShiftedCells(cells, header))
+                throw new RowError('tooManyCells', getItem(lines, line - 1))
+            writtenRows.push(readWrittenRow(cells, line, header))
         })
     }
     if (writtenRows.length === 0 && content.errors.length === 0) {

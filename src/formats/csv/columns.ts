@@ -9,6 +9,7 @@ const NAMES_BY_ROLE = {
     activity:
         'activity, activity name, tatigkeit, taetigkeit, aktivitat, project, project name, projekt, job, task, aufgabe',
     note: 'note, notes, description, comment, comments, notiz, notizen, beschreibung, kommentar, bemerkung, bemerkungen, anmerkung, memo, remarks, details',
+    type: 'type, typ',
     date: 'start date, date started, startdatum, date, work date, datum, day, tag',
     start: 'start time, time started, start, started, started at, start at, start date time, clock in, time in, in, from, begin, startzeit, anfangszeit, beginn, arbeitsbeginn, anfang, von, kommen, start date, startdatum',
     endDate: 'end date, stop date, date ended, enddatum',
@@ -61,7 +62,7 @@ function splitWords(foldedTitle: string): string[] {
 function describeColumn(title: string, index: number): Column {
     const foldedTitle = foldForSearch(title)
     const words = splitWords(foldedTitle)
-    const nameWords = splitWords(foldedTitle.replace(/[([].*/s, '').replace(' IN ', ' '))
+    const nameWords = splitWords(foldedTitle.replace(/[([].*/s, '').replace(/ IN (?=[A-Z])/, ' '))
     const name = nameWords.filter((word) => !getUnitMs(word) && !isUtcWord(word)).join('')
     const unitMs = words.map(getUnitMs).find(Boolean) ?? null
     return {
@@ -95,7 +96,10 @@ export function listUnassignedColumns(titles: readonly string[], columns: Column
         .filter((column) => column.title !== '' && !assignedIndexes.includes(column.index))
 }
 
-/** A column that changes the hours of a row but has no role: a second start, end or break. */
+/**
+ * A column that changes the hours of a row but has no role: a second start, end or break, or
+ * "Minutes" beside "Hours" where no end shows whether they add up.
+ */
 export function findUnsupportedColumn(
     unassignedColumns: readonly Column[],
     columns: Columns,
@@ -104,6 +108,7 @@ export function findUnsupportedColumn(
         (column) =>
             column.name === columns.start?.name ||
             column.name === columns.end?.name ||
+            (column.name === 'HOURS' && columns.duration?.name === 'HOURS' && !columns.end) ||
             BREAK_TITLE.test(column.name),
     )
 }

@@ -13,6 +13,8 @@ const DELIMITERS = [',', ';', '\t', '|']
 
 /** Titles, blank rows and a `sep=` line can precede the header. */
 const MAX_HEADER_LINE = 50
+/** Keeps a file that is one huge line, such as minified JSON, from being parsed once per delimiter. */
+const MAX_HEADER_LENGTH = 4000
 
 function countRoles(columns: Columns): number {
     return Object.keys(columns).length
@@ -22,13 +24,20 @@ function isComplete({ start, end, duration }: Columns): boolean {
     return start !== undefined && (end ?? duration) !== undefined
 }
 
+/** A title such as "From,2026-04-01,To,2026-04-30" also names a start and an end. */
+function hasDateCell({ titles }: Header): boolean {
+    return titles.some((title) => /\d{4}|\d[-/.]\d\d?[-/.]\d/.test(title))
+}
+
 export function isHeaderRow(cells: readonly string[]): boolean {
     return isComplete(assignRoles(cells))
 }
 
 /** Each of the first records under each delimiter, with the rows that name most roles first. */
 function listCandidates(lines: readonly string[]): Header[] {
-    const firstLines = lines.slice(0, MAX_HEADER_LINE)
+    const firstLines = lines
+        .slice(0, MAX_HEADER_LINE)
+        .map((line) => line.slice(0, MAX_HEADER_LENGTH))
     return DELIMITERS.flatMap((delimiter) =>
         [...readRecords(firstLines, delimiter)].map(({ line, cells }) => {
             const titles = cells ?? []
@@ -55,7 +64,7 @@ export function findHeader(lines: readonly string[]): Header {
     const candidates = listCandidates(lines)
     const [header] = candidates
         .filter((candidate) => isComplete(candidate.columns))
-        .sort((a, b) => a.line - b.line)
+        .sort((a, b) => Number(hasDateCell(a)) - Number(hasDateCell(b)) || a.line - b.line)
     if (!header) throw explainMissingHeader(lines, candidates[0])
 
     const unsupportedColumn = findUnsupportedColumn(

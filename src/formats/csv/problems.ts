@@ -22,6 +22,8 @@ export type FileErrorCode =
 export type RowErrorCode =
     | 'unclosedQuote'
     | 'tooManyCells'
+    | 'aboveHeader'
+    | 'breakRow'
     | 'noDate'
     | 'noStart'
     | 'noEnd'

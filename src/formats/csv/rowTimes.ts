@@ -32,6 +32,7 @@ const PRECISION_TOLERANCE_MS = 2 * MINUTE_MS
 /** Trackers can round the duration column while leaving the times exact. */
 const ROUNDING_TOLERANCE_MS = 15 * MINUTE_MS
 
+const BREAK_TYPE = /^(break|pause)$/i
 const IN_PROGRESS = /^(in progress|running|läuft)$/i
 
 function describeTimes({ start, end }: WrittenRow): string {
@@ -145,8 +146,9 @@ function selectCandidate(
 
 /** Throws a RowError unless the row's times have exactly one reading. */
 export function readRowTimes(row: WrittenRow, conventions: Conventions): RowTimes {
-    if (row.start.text === '')
-        throw new RowError('noStart', row.date.text || row.activity || row.note || row.duration)
+    if (row.start.text === '') throw new RowError('noStart', row.date.text)
+    // Clockify lists breaks among the entries.
+    if (BREAK_TYPE.test(row.type)) throw new RowError('breakRow', row.type)
     if (IN_PROGRESS.test(row.end.text)) throw new RowError('inProgress', row.end.text)
 
     const start = {

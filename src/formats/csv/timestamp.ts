@@ -1,4 +1,4 @@
-import { SECOND_MS } from '../../domain/duration'
+import { DAY_MS, SECOND_MS } from '../../domain/duration'
 import { parseTimeOfDay } from '../../domain/timeOfDay'
 import type { TimeOfDay } from '../../domain/types'
 import { parseWrittenDate, type WrittenDate } from './writtenDate'
@@ -21,6 +21,8 @@ export interface Timestamp {
     time: WrittenTime | null
 }
 
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30)
+const SERIAL_DATE = /^[3-5]\d{4}([.,]\d+)?$/
 const DATE_THEN_TIME = /^(.{5,30}?\d)(?:t|,? (?:at |um )?)(\d\d?(?:[:.]\d\d| ?[ap]).*)$/
 const UTC_SUFFIX = / ?(?:z|utc|gmt)$/
 const OFFSET_SUFFIX = / ?(?:utc|gmt)?([+-])(0?\d|1[0-4]):?([0-5]\d)?$/
@@ -63,6 +65,15 @@ function parseWrittenTime(text: string, hasDate: boolean): WrittenTime | null {
     }
 }
 
+/** A spreadsheet saves an unformatted date as its day number, with the time as the fraction. */
+function expandSerialDate(text: string): string {
+    if (!SERIAL_DATE.test(text)) return text
+    const dayCount = Number(text.replace(',', '.'))
+    const wallMs = SERIAL_EPOCH_MS + Math.round((dayCount * DAY_MS) / SECOND_MS) * SECOND_MS
+    const isoText = new Date(wallMs).toISOString().toLowerCase()
+    return isoText.slice(0, /[.,]/.test(text) ? 19 : 10)
+}
+
 function normalizeText(text: string): string {
     return (
         text
@@ -77,7 +88,7 @@ function normalizeText(text: string): string {
 
 /** `isUtc` says that the column's title declares its times to be UTC. */
 export function parseTimestamp(text: string, isUtc: boolean): Timestamp {
-    const normalizedText = normalizeText(text)
+    const normalizedText = expandSerialDate(normalizeText(text))
     const [, dateText, timeText] = DATE_THEN_TIME.exec(normalizedText) ?? []
     const date = parseWrittenDate(dateText ?? normalizedText)
     if (date !== null && timeText === undefined) return { text, date, time: null }

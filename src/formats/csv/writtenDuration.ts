@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS, parseDurationMinutes, SECOND_MS } from '../../domain/duration'
 
 const WITH_SECONDS = /^(\d{1,4}):([0-5]?\d):([0-5]?\d)$/
-const PLAIN_NUMBER = /^(\d{1,6}([.,]\d+)?|[.,]\d+)$/
+const PLAIN_NUMBER = /^(\d{1,6}([.,]\d+)?|[.,]\d+)(e[+-]\d\d?)?$/i
 
 /** The value of a number without a unit, such as `7.5` or `7,5`. */
 export function parsePlainNumber(text: string): number | null {

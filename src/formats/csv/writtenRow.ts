@@ -1,6 +1,6 @@
 import type { Column, Role } from './columns'
 import { isHeaderRow, type Header } from './header'
-import { FileError, RowError } from './problems'
+import { FileError } from './problems'
 import { parseTimestamp, type Timestamp } from './timestamp'
 
 type TimestampRole = 'date' | 'start' | 'endDate' | 'end' | 'breakStart' | 'breakEnd'
@@ -14,18 +14,14 @@ export interface WrittenRow
 const EMPTY_TIMESTAMP: Timestamp = { text: '', date: null, time: null }
 const TOTALS_LABEL = /\b((sub)?totals?|sum|\w*summe|(ins)?gesamt\w*)\b/i
 
-/** Toggl Track writes "-" for an empty value. */
-function isEmptyCell(cell: string): boolean {
-    return /^\s*[-–—]?\s*$/.test(cell)
-}
-
 function getCell(cells: readonly string[], column: Column | undefined): string {
-    const cell = (column && cells[column.index]) ?? ''
-    return isEmptyCell(cell) ? '' : cell.trim()
+    const cell = ((column && cells[column.index]) ?? '').trim()
+    // Toggl Track writes "-" for an empty value.
+    return /^[-–—]$/.test(cell) ? '' : cell
 }
 
 /** An unquoted delimiter inside a value moves the later cells into the wrong columns. */
-function hasShiftedCells(
+export function hasShiftedCells(
     cells: readonly string[],
     { titles, columns, delimiter }: Header,
 ): boolean {
@@ -57,11 +53,11 @@ export function classifyRow(
     return !hasDate && cells.some((cell) => TOTALS_LABEL.test(cell)) ? 'totals' : 'entry'
 }
 
-export function readWrittenRow(cells: readonly string[], line: number, header: Header): WrittenRow {
-    if (hasShiftedCells(cells, header)) {
-        throw new RowError('tooManyCells', cells.join(header.delimiter))
-    }
-    const { columns } = header
+export function readWrittenRow(
+    cells: readonly string[],
+    line: number,
+    { columns }: Header,
+): WrittenRow {
     const readTimestamp = (column: Column | undefined): Timestamp => {
         const text = getCell(cells, column)
         return column && text !== '' ? parseTimestamp(text, column.isUtc) : EMPTY_TIMESTAMP
@@ -70,8 +66,9 @@ export function readWrittenRow(cells: readonly string[], line: number, header: H
         line,
         activity: getCell(cells, columns.activity),
         note: getCell(cells, columns.note),
-        duration: getCell(cells, columns.duration),
-        break: getCell(cells, columns.break),
+        type: getCell(cells, columns.type),
+        duration: getCell(cells, columns.duration).normalize('NFKC'),
+        break: getCell(cells, columns.break).normalize('NFKC'),
         date: readTimestamp(columns.date),
         start: readTimestamp(columns.start),
         endDate: readTimestamp(columns.endDate),
@@ -79,4 +76,9 @@ export function readWrittenRow(cells: readonly string[], line: number, header: H
         breakStart: readTimestamp(columns.breakStart),
         breakEnd: readTimestamp(columns.breakEnd),
     }
+}
+
+/** Tells a title from an entry that sorting the sheet moved above the header. */
+export function resemblesEntry(cells: readonly string[], { titles, columns }: Header): boolean {
+    return cells.length === titles.length && /\d:\d\d/.test(getCell(cells, columns.start))
 }

@@ -81,6 +81,8 @@ export const csvImport: Translation<typeof english> = {
         unclosedQuote: 'Ein Anführungszeichen wird nicht geschlossen: {{value}}',
         tooManyCells:
             'Sie hat mehr Werte als Spalten. Setze einen Wert mit Komma oder Semikolon in Anführungszeichen: {{value}}',
+        aboveHeader: 'Sie steht über den Spaltennamen. Verschiebe sie darunter.',
+        breakRow: 'Sie ist als Pause gekennzeichnet, nicht als Arbeit.',
         noDate: 'Das Datum fehlt.',
         noStart: 'Die Startzeit fehlt.',
         noEnd: 'Sie beginnt um {{value}}, hat aber weder Ende noch Dauer.',

@@ -77,6 +77,8 @@ export const csvImport = {
         unclosedQuote: 'A quotation mark is never closed: {{value}}',
         tooManyCells:
             'It has more values than columns. Put a value with a comma or semicolon in quotation marks: {{value}}',
+        aboveHeader: 'It is above the column names. Move it below them.',
+        breakRow: 'It is marked as a break, not as work.',
         noDate: 'It has no date.',
         noStart: 'It has no start time.',
         noEnd: 'It starts at {{value}} but has no end or duration.',
