@@ -1,4 +1,4 @@
-import { buildActivity, buildEntry } from '../../test/builders'
+import { buildActivity, buildEntry, WORK_ID } from '../../test/builders'
 import { test } from '../support/fixtures'
 
 test('a working day', async ({ page, preview, t, capture }) => {
@@ -13,17 +13,16 @@ test('a working day', async ({ page, preview, t, capture }) => {
 
     await getButton(t('clock.earlier.clockIn')).click()
     await page.getByRole('dialog').getByRole('button', { name: /30/ }).click()
-    await preview.setNow('2026-06-10 15:00:01')
     await capture('clock-in-earlier')
     await getButton(t('common.cancel')).click()
 
     await getButton(t('common.clockIn')).click()
     await page.getByRole('timer').waitFor()
-    await preview.setNow('2026-06-10 16:27:43')
+    await preview.setNow('2026-06-10 16:27:42')
     await page.getByLabel(t('clock.note.label')).fill('Checkout page review')
     await page.getByText('1:27:42').waitFor()
     await page.getByRole('alert').waitFor({ state: 'hidden' })
-    await page.getByRole('img').first().click()
+    await page.getByLabel(t('clock.note.label')).blur()
     await capture('in')
 
     await getButton(t('clock.switchActivity')).click()
@@ -33,7 +32,7 @@ test('a working day', async ({ page, preview, t, capture }) => {
     await getButton(t('clock.startBreak')).click()
     await getButton(t('clock.resume')).waitFor()
     await preview.setNow('2026-06-10 16:40:00')
-    await page.getByText('0:12:17').waitFor()
+    await page.getByText('0:12:18').waitFor()
     await capture('break')
 })
 
@@ -74,4 +73,22 @@ test('a manual entry that ends later', async ({ page, preview, t, capture }) => 
     await page.getByRole('button', { name: t('common.clockIn'), exact: true }).click()
     await page.getByRole('dialog').waitFor()
     await capture('future-entry')
+})
+
+test('all activities archived', async ({ page, preview, t, capture }) => {
+    await preview.open(`/activities/${WORK_ID}`)
+    await page.getByRole('button', { name: t('activities.archive') }).click()
+    await page.getByRole('alert').waitFor()
+    await preview.relaunch('/')
+    await page.getByText(t('clock.noActivity.title')).waitFor()
+    await capture('no-activity')
+})
+
+test('an unreadable database', async ({ page, preview, t, capture }) => {
+    await preview.open('/settings')
+    await page.getByRole('heading', { name: t('common.tabs.settings') }).waitFor()
+    await preview.setDevice({ databaseFault: 'failReads' })
+    await page.getByRole('tab', { name: t('common.tabs.clock') }).click()
+    await page.getByText(t('common.loadFailedTitle')).waitFor()
+    await capture('error')
 })

@@ -44,7 +44,7 @@ export function recordEarlierClockOut(context: ActionContext, endAt: number): Pr
         )
         if (validation.status === 'invalid') return { kind: 'invalidTime', error: validation.error }
 
-        const closure = await closeEntry(state.entry, 'clockOut', validation.endAt ?? endAt)
+        const closure = await closeEntry(state.entry, 'clockOut', validation.endAt)
         return { kind: 'changed', change: 'clockedOut', ...closure }
     })
 }

@@ -9,6 +9,7 @@ import {
 import { failWrites } from '../../test/fakes/database'
 import { NEW_YORK_POSITION } from '../../test/fakes/location'
 import { parseTime } from '../../test/time'
+import { getItem } from '../domain/array'
 import type { LocationFix } from '../services/location'
 import { dropPendingFixes } from './locationCapture'
 import { setLocationEnabled } from './locationSetting'
@@ -250,8 +251,8 @@ describe('a fix is discarded', () => {
     it('after the entry is deleted', async () => {
         const context = await createCapturingContext()
         const deliverFix = await clockInWithPendingFix(context)
-        const [entry] = await listAllEntries(context)
-        await context.repository.runTransaction(({ entries }) => entries.delete(entry!.id))
+        const { id } = getItem(await listAllEntries(context), 0)
+        await context.repository.runTransaction(({ entries }) => entries.delete(id))
         const listener = jest.fn()
         context.repository.subscribe(listener)
 
@@ -263,9 +264,9 @@ describe('a fix is discarded', () => {
     it('after the start is edited', async () => {
         const context = await createCapturingContext()
         const deliverFix = await clockInWithPendingFix(context)
-        const [entry] = await listAllEntries(context)
+        const { id } = getItem(await listAllEntries(context), 0)
         await context.repository.runTransaction(({ entries }) =>
-            entries.update(entry!.id, { startAt: parseTime('2026-06-10 08:00'), updatedAt: 0 }),
+            entries.update(id, { startAt: parseTime('2026-06-10 08:00'), updatedAt: 0 }),
         )
 
         await deliverFix('2026-06-10 09:00:05')

@@ -64,8 +64,9 @@ export function ClockPanel({ state, workday, nowMs }: Readonly<ClockPanelProps>)
                   activities,
                   pickedId ?? getPreferredActivityId(state, lastActivityId),
               )
+    if (activeActivities.length === 0 && state.kind !== 'in') return <NoActivityState />
     // After a restore, `state` names a removed activity until the screen's query has run again.
-    if (!activity) return activeActivities.length === 0 && <NoActivityState />
+    if (!activity) return null
 
     return (
         <>

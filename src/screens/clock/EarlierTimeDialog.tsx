@@ -81,6 +81,7 @@ export function EarlierTimeDialog({
                         <Chip
                             key={minutes}
                             label={t('clock.earlier.minutesBack', { minutes })}
+                            accessibilityLabel={t('clock.earlier.minutesAgo', { minutes })}
                             onPress={() => {
                                 changeInput(
                                     createWallTimeInput(services.getNowMs() - minutes * MINUTE_MS),

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
+import type { ButtonProps } from '../../components/Button'
 import { useLocalization } from '../../context/localization'
 import { useAppStore } from '../../store/appStore'
 import { useClockCommand } from '../../store/useClockCommand'
-import type { ButtonProps } from '../../components/Button'
 import { MainButtons, TextButtons } from './ButtonRows'
 import { NoteField } from './NoteField'
 
@@ -45,10 +45,10 @@ export function WorkControls({
                     onPress: () => void runCommand({ kind: 'clockOut' }),
                 }}
             />
+            {openEntry && <NoteField key={openEntry.id} entry={openEntry} />}
             <TextButtons
                 buttons={canSwitchActivity ? [switchButton, earlierButton] : [earlierButton]}
             />
-            {openEntry && <NoteField key={openEntry.id} entry={openEntry} />}
         </>
     )
 }

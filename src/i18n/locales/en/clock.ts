@@ -25,7 +25,6 @@ export const clock = {
     },
     summary: {
         thisWeek: 'This week',
-        balance: 'Balance',
         progress: '{{worked}} of {{target}} worked',
         targetReachedAt: 'You reach your {{target}} target at {{time}}',
         targetRemaining: '{{remaining}} left of your {{target}} target',
@@ -40,6 +39,7 @@ export const clock = {
         start: 'Start',
         end: 'End',
         minutesBack: '−{{minutes}} min',
+        minutesAgo: '{{minutes}} minutes ago',
         duration: 'That makes {{duration}} of work',
         endInFuture: 'The end can’t be in the future',
     },

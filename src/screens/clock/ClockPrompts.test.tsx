@@ -1,0 +1,154 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { buildEntry } from '../../../test/builders'
+import { listAllEntries } from '../../../test/context'
+import { failWrites } from '../../../test/fakes/database'
+import { pressButton } from '../../../test/pressButton'
+import { flushEffects, renderApp, type TestApp } from '../../../test/renderApp'
+import { parseTime } from '../../../test/time'
+import { getItem } from '../../domain/array'
+
+/** The screen behind a dialog has buttons with the same names. */
+function getDialogButton(name: string) {
+    const dialogs = screen.container.queryAll(({ props }) => props.role === 'dialog')
+    return within(getItem(dialogs, 0)).getByRole('button', { name })
+}
+
+async function confirmDialog(app: TestApp, name: string) {
+    await app.user.press(getDialogButton(name))
+    await flushEffects()
+}
+
+const queryHeading = (name: string) => screen.queryByRole('heading', { name })
+
+async function returnToForeground(app: TestApp, time: string) {
+    app.services.nowMs = parseTime(time)
+    await act(() => app.services.lifecycle.emit('foreground'))
+    await flushEffects()
+}
+
+describe('the question about an entry of over 16 hours', () => {
+    const TITLE = 'When did you finish?'
+    const entry = buildEntry({ start: '2026-06-09 09:00', end: null })
+
+    it('ends the entry at the given time', async () => {
+        const app = await renderApp({ entries: [entry] })
+        await fireEvent.changeText(screen.getByLabelText('End'), '17:30')
+        expect(screen.getByText('That makes 8:30 of work')).toBeOnTheScreen()
+
+        await confirmDialog(app, 'Clock out')
+
+        expect(await listAllEntries(app)).toMatchObject([
+            { endAt: parseTime('2026-06-09 17:30'), isTimeEdited: true },
+        ])
+        expect(queryHeading(TITLE)).not.toBeOnTheScreen()
+    })
+
+    it('suggests no time', async () => {
+        await renderApp({ entries: [entry] })
+
+        expect(getDialogButton('Clock out')).toBeDisabled()
+    })
+
+    it('keeps the typed time when the write fails', async () => {
+        const app = await renderApp({ entries: [entry] })
+        await fireEvent.changeText(screen.getByLabelText('End'), '17:30')
+        failWrites(app.services.database)
+
+        await confirmDialog(app, 'Clock out')
+
+        expect(screen.getByLabelText('End')).toHaveDisplayValue('17:30')
+        expect(screen.getByText(/storage is full/)).toBeOnTheScreen()
+    })
+
+    it('is asked on return to the foreground', async () => {
+        const app = await renderApp({ now: '2026-06-10 01:00', entries: [entry] })
+        expect(queryHeading(TITLE)).not.toBeOnTheScreen()
+
+        await returnToForeground(app, '2026-06-10 01:01')
+
+        expect(queryHeading(TITLE)).toBeOnTheScreen()
+    })
+
+    it('is not repeated an hour after "Still working"', async () => {
+        const app = await renderApp({ entries: [entry] })
+        await pressButton(app, 'Still working')
+
+        await returnToForeground(app, '2026-06-10 16:00')
+
+        expect(queryHeading(TITLE)).not.toBeOnTheScreen()
+        expect(await listAllEntries(app)).toEqual([entry])
+    })
+
+    it('is repeated 4 hours after "Still working"', async () => {
+        const app = await renderApp({ entries: [entry] })
+        await pressButton(app, 'Still working')
+
+        await returnToForeground(app, '2026-06-10 19:00')
+
+        expect(queryHeading(TITLE)).toBeOnTheScreen()
+    })
+})
+
+describe('the question about a manual entry that ends in the future', () => {
+    const entry = buildEntry({
+        start: '2026-06-10 09:00',
+        end: '2026-06-10 17:00',
+        source: 'manual',
+    })
+
+    it('ends that entry and clocks in', async () => {
+        const app = await renderApp({ entries: [entry] })
+        await pressButton(app, 'Clock in')
+
+        await pressButton(app, 'End it and clock in')
+
+        expect(await listAllEntries(app)).toMatchObject([
+            { endAt: parseTime('2026-06-10 15:00') },
+            { status: 'open' },
+        ])
+    })
+
+    it('changes nothing when cancelled', async () => {
+        const app = await renderApp({ entries: [entry] })
+        await pressButton(app, 'Clock in')
+
+        await pressButton(app, 'Cancel')
+
+        expect(await listAllEntries(app)).toEqual([entry])
+    })
+})
+
+describe('clocking at an earlier time', () => {
+    it('clocks in 15 minutes ago', async () => {
+        const app = await renderApp()
+        await pressButton(app, 'Clock in earlier')
+        await pressButton(app, '15 minutes ago')
+
+        await confirmDialog(app, 'Clock in')
+
+        expect(screen.getByRole('timer')).toHaveTextContent('0:15:00')
+    })
+
+    it('shows an overlap in the dialog', async () => {
+        const entry = buildEntry({ start: '2026-06-10 09:00', end: '2026-06-10 14:50' })
+        const app = await renderApp({ entries: [entry] })
+        await pressButton(app, 'Clock in earlier')
+        await pressButton(app, '15 minutes ago')
+
+        await confirmDialog(app, 'Clock in')
+
+        expect(screen.getByText('Overlaps entry at 09:00')).toBeOnTheScreen()
+    })
+
+    it('refuses a clock-out in the future', async () => {
+        const app = await renderApp({
+            entries: [buildEntry({ start: '2026-06-10 09:00', end: null })],
+        })
+        await pressButton(app, 'Clock out earlier')
+        await fireEvent.changeText(screen.getByLabelText('End'), '15:30')
+
+        await confirmDialog(app, 'Clock out')
+
+        expect(screen.getByText('The end can’t be in the future')).toBeOnTheScreen()
+    })
+})
