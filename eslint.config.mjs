@@ -170,7 +170,13 @@ export default defineConfig(
     {
         files: ['**/*.test.tsx'],
         extends: [testingLibrary.configs['flat/react']],
-        // React Native Testing Library's fireEvent is asynchronous.
-        rules: { 'testing-library/no-await-sync-events': 'off' },
+        rules: {
+            // React Native Testing Library's fireEvent is asynchronous.
+            'testing-library/no-await-sync-events': 'off',
+            // renderApp returns the app under test, not a set of queries.
+            'testing-library/render-result-naming-convention': 'off',
+        },
     },
+    // In these files `capture` asserts.
+    { files: ['e2e/screenshots/**'], rules: { 'sonarjs/assertions-in-tests': 'off' } },
 )

@@ -9,7 +9,8 @@ interface NoticeProps {
     message: string
     tone?: 'info' | 'error'
     icon?: IconName
-    action?: { label: string; onPress: () => void }
+    /** The button goes below the message, or beside it if `isInline`. */
+    action?: { label: string; isInline?: boolean; onPress: () => void }
 }
 
 /** A banner inside a screen or form. */
@@ -17,15 +18,16 @@ export function Notice({ message, tone = 'info', icon, action }: Readonly<Notice
     const { colors } = useAppTheme()
     const isError = tone === 'error'
     const color = isError ? colors.onErrorContainer : colors.onTertiaryContainer
+    const isStacked = action !== undefined && action.isInline !== true
 
     return (
         <View
             style={[
-                action ? styles.banner : styles.line,
+                isStacked ? styles.banner : styles.line,
                 { backgroundColor: isError ? colors.errorContainer : colors.tertiaryContainer },
             ]}
         >
-            <View style={[styles.row, action && styles.rowAboveAction]}>
+            <View style={[styles.row, isStacked ? styles.rowAboveAction : styles.message]}>
                 <Icon
                     source={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')}
                     size={20}
@@ -45,7 +47,7 @@ export function Notice({ message, tone = 'info', icon, action }: Readonly<Notice
                     borderless
                     role="button"
                     onPress={action.onPress}
-                    style={styles.action}
+                    style={[styles.action, isStacked && styles.stackedAction]}
                 >
                     <Text variant="labelLarge" style={{ color }}>
                         {action.label}
@@ -57,7 +59,7 @@ export function Notice({ message, tone = 'info', icon, action }: Readonly<Notice
 }
 
 const styles = StyleSheet.create({
-    line: { borderRadius: RADIUS.field },
+    line: { flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.field },
     banner: { borderRadius: RADIUS.card },
     row: {
         flexDirection: 'row',
@@ -69,9 +71,9 @@ const styles = StyleSheet.create({
     message: { flex: 1 },
     action: {
         minHeight: MIN_TOUCH_SIZE,
-        alignSelf: 'flex-end',
         justifyContent: 'center',
         paddingHorizontal: SPACING.lg,
         borderRadius: RADIUS.card,
     },
+    stackedAction: { alignSelf: 'flex-end' },
 })

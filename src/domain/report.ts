@@ -2,7 +2,7 @@ import { allocateByLargestRemainder, splitAtBoundaries } from './allocation'
 import { getItem } from './array'
 import { MINUTE_MS, roundToMinutes } from './duration'
 import { listDayBoundaries } from './localDate'
-import type { Period } from './period'
+import { getPeriodRange, type Period } from './period'
 import type { EntrySpan, LocalDate, RoundingMin } from './types'
 
 export interface ReportRow {
@@ -95,4 +95,15 @@ export function buildReport({ entries, period, roundingMin, nowMs }: ReportInput
         rows: buildRows(total, period),
         days,
     }
+}
+
+/** The `totalMs` of `buildReport`, without the cost of splitting by day and activity. */
+export function sumPeriodMs({ entries, period, roundingMin, nowMs }: ReportInput): number {
+    const { startAt, endAt } = getPeriodRange(period)
+    const boundaries = [startAt, endAt]
+    let totalMs = 0
+    for (const entry of entries) {
+        totalMs += splitAtBoundaries(entry, boundaries, roundingMin, nowMs)[0]?.durationMs ?? 0
+    }
+    return totalMs
 }

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, padTwoDigits } from '../domain/duration'
+import { getLocalDate } from '../domain/localDate'
 import { LANGUAGES, type Language, type LocalDate, type TimeOfDay } from '../domain/types'
 import { getTimeOfDay } from '../domain/wallTime'
 
@@ -35,6 +36,8 @@ export interface Formatter {
     /** `weekday` 0 is Sunday. */
     formatWeekday(weekday: number, width: 'long' | 'short' | 'narrow'): string
     formatTime(instantMs: number): string
+    /** `Jan 8, 2027, 08:30` */
+    formatDateTime(instantMs: number): string
     formatTimeOfDay(time: TimeOfDay): string
     formatNumber(value: number, options?: Intl.NumberFormatOptions): string
     /** `38.00` */
@@ -101,6 +104,10 @@ export function createFormatter({ regionTag, language, is24Hour }: FormatterOpti
             .replace(/\s/g, ' ')
     }
 
+    function formatTime(instantMs: number): string {
+        return formatTimeOfDay(getTimeOfDay(instantMs))
+    }
+
     function formatNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
         return getNumberFormat(regionTag, options).format(value)
     }
@@ -115,7 +122,9 @@ export function createFormatter({ regionTag, language, is24Hour }: FormatterOpti
         },
         formatWeekday: (weekday, width) =>
             formatUtcDate(FIRST_SUNDAY_MS + weekday * DAY_MS, { weekday: width }),
-        formatTime: (instantMs) => formatTimeOfDay(getTimeOfDay(instantMs)),
+        formatTime,
+        formatDateTime: (instantMs) =>
+            `${formatDate(getLocalDate(instantMs), 'date')}, ${formatTime(instantMs)}`,
         formatTimeOfDay,
         formatNumber,
         formatDecimalHours: (durationMs) =>

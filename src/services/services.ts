@@ -3,6 +3,7 @@ import type { BackupDirectories } from './backupDirectories'
 import type { Clipboard } from './clipboard'
 import type { Files } from './files'
 import type { Haptics } from './haptics'
+import type { IncomingLinks } from './incomingLinks'
 import type { Lifecycle } from './lifecycle'
 import type { Links } from './links'
 import type { LocaleProvider } from './locale'
@@ -24,6 +25,7 @@ export interface Services {
     clipboard: Clipboard
     files: Files
     haptics: Haptics
+    incomingLinks: IncomingLinks
     lifecycle: Lifecycle
     links: Links
     locale: LocaleProvider

@@ -3,7 +3,7 @@ import { createStore, useStore, type StoreApi } from 'zustand'
 import type { ActionContext } from '../actions/context'
 import type { Snapshot } from '../actions/snapshot'
 import { getLocalDate } from '../domain/localDate'
-import type { Period } from '../domain/period'
+import type { PeriodChoice } from '../domain/periodChoice'
 import type { LocalDate } from '../domain/types'
 import type { DeviceLocale } from '../services/locale'
 import type { ClockPrompt } from './clockPrompt'
@@ -22,12 +22,11 @@ export interface AppState extends Snapshot {
     /** The number of mounted forms with unsaved input. */
     draftCount: number
     toast: Toast | null
-    /** Null shows the current week. */
-    selectedPeriod: Period | null
+    periodChoice: PeriodChoice
     clockPrompt: ClockPrompt | null
     showToast: (toast: Toast) => void
     hideToast: () => void
-    selectPeriod: (period: Period) => void
+    choosePeriod: (choice: PeriodChoice) => void
     setClockPrompt: (prompt: ClockPrompt | null) => void
 }
 
@@ -42,7 +41,7 @@ export function createAppStore(context: ActionContext, snapshot: Snapshot): AppS
         deviceLocale: context.services.locale.getLocale(),
         draftCount: 0,
         toast: null,
-        selectedPeriod: null,
+        periodChoice: { kind: 'weekly', date: null },
         clockPrompt: null,
         showToast: (toast) => {
             set({ toast })
@@ -50,8 +49,8 @@ export function createAppStore(context: ActionContext, snapshot: Snapshot): AppS
         hideToast: () => {
             set({ toast: null })
         },
-        selectPeriod: (selectedPeriod) => {
-            set({ selectedPeriod })
+        choosePeriod: (periodChoice) => {
+            set({ periodChoice })
         },
         setClockPrompt: (clockPrompt) => {
             set({ clockPrompt })

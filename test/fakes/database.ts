@@ -10,6 +10,14 @@ export interface TestDatabase extends Database {
 /** Real SQLite behind the interface that expo-sqlite has on a phone. */
 export function openTestDatabase(path = ':memory:'): TestDatabase {
     const connection = new Libsql(path)
+    const writeStatements = new Map<string, Libsql.Statement>()
+
+    // libsql cannot finalize a statement as expo-sqlite does, so a bulk insert would pile them up in memory.
+    function getWriteStatement(sql: string): Libsql.Statement {
+        const statement = writeStatements.get(sql) ?? connection.prepare(sql)
+        writeStatements.set(sql, statement)
+        return statement
+    }
 
     function execute<Result>(sql: string, runStatement: () => Result): Promise<Result> {
         return new Promise((resolve) => {
@@ -24,7 +32,7 @@ export function openTestDatabase(path = ':memory:'): TestDatabase {
             execute(sql, () => {
                 connection.exec(sql)
             }),
-        runAsync: (sql, parameters) => execute(sql, () => connection.prepare(sql).run(parameters)),
+        runAsync: (sql, parameters) => execute(sql, () => getWriteStatement(sql).run(parameters)),
         getAllAsync: <Row>(sql: string, parameters: SqlValue[]) =>
             execute(sql, () => connection.prepare(sql).all(parameters) as Row[]),
         close() {

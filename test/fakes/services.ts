@@ -3,6 +3,7 @@ import type { Services } from '../../src/services/services'
 import { createFakeBackupDirectories, type FakeBackupDirectories } from './backupDirectories'
 import { openTestDatabase, type TestDatabase } from './database'
 import { createFakeFiles, type FakeFiles } from './files'
+import { createLaunchEvents, type LaunchEvents } from './launchEvents'
 import { createFakeLifecycle, type FakeLifecycle } from './lifecycle'
 import { createFakeLinks, type FakeLinks } from './links'
 import { createFakeLocationProvider, type FakeLocationProvider } from './location'
@@ -19,6 +20,7 @@ export interface FakeServices extends Services {
     hapticCount: number
     backupDirectories: FakeBackupDirectories
     files: FakeFiles
+    incomingLinks: LaunchEvents<string>
     lifecycle: FakeLifecycle
     links: FakeLinks
     location: FakeLocationProvider
@@ -63,6 +65,7 @@ export function createFakeServices(nowMs: number, database = openTestDatabase())
                 services.hapticCount += 1
             },
         },
+        incomingLinks: createLaunchEvents(),
         lifecycle: createFakeLifecycle(),
         links: createFakeLinks(),
         locale: { getLocale: () => services.deviceLocale },

@@ -3,10 +3,17 @@ import type { ReactNode } from 'react'
 import { Portal } from 'react-native-paper'
 import { useAppTheme } from '../../theme/theme'
 import { ToastHost } from './ToastHost'
+import { useAutomaticBackup } from './useAutomaticBackup'
+import { useNotifications } from './useNotifications'
+import { useShortcuts } from './useShortcuts'
 
 export function RootLayout(): ReactNode {
     const { colors, dark, animation } = useAppTheme()
     const baseTheme = dark ? DarkTheme : DefaultTheme
+
+    useNotifications()
+    useShortcuts()
+    useAutomaticBackup()
 
     return (
         <ThemeProvider

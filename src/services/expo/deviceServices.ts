@@ -6,11 +6,13 @@ import { createExpoClipboard } from './clipboard'
 import { openExpoDatabase } from './database'
 import { createExpoFiles } from './files'
 import { createExpoHaptics } from './haptics'
+import { createExpoIncomingLinks } from './incomingLinks'
 import { createExpoLifecycle } from './lifecycle'
 import { createExpoLinks } from './links'
 import { createExpoLocaleProvider } from './locale'
 import { createExpoLocationProvider } from './location'
 import { createExpoPaletteProvider } from './palette'
+import { createExpoQuickActions } from './quickActions'
 import { createExpoScheduler } from './scheduler'
 import { createExpoSharing } from './sharing'
 
@@ -24,12 +26,13 @@ export function createDeviceServices(): Services {
         clipboard: createExpoClipboard(),
         files: createExpoFiles(),
         haptics: createExpoHaptics(),
+        incomingLinks: createExpoIncomingLinks(),
         lifecycle: createExpoLifecycle(),
         links: createExpoLinks(),
         locale: createExpoLocaleProvider(),
         location: createExpoLocationProvider(),
         palette: createExpoPaletteProvider(),
-        quickActions: {},
+        quickActions: createExpoQuickActions(),
         scheduler: createExpoScheduler(),
         sharing: createExpoSharing(),
     }

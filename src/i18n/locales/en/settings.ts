@@ -1,1 +1,31 @@
-export const settings = {}
+export const settings = {
+    sections: {
+        tracking: 'Tracking',
+        reports: 'Reports',
+        shortcuts: 'Alerts and shortcuts',
+        appearance: 'Appearance',
+        data: 'Your data',
+    },
+    sameAsPhone: 'Same as phone',
+    activeActivities: '{{count}} active',
+    dailyTarget: '{{duration}} a day',
+    exportSettings: 'Your name, locations and amounts',
+    csvImport: 'From Toggl, Clockify or a spreadsheet',
+    location: {
+        title: 'Location capture',
+        description: 'At clock-in and clock-out only',
+        denied: 'Location capture stays off because Hourmark isn’t allowed to use your location.',
+    },
+    weekStart: 'Week starts on',
+    biweeklyAnchor: 'Biweekly periods start',
+    rounding: {
+        title: 'Rounding',
+        message: 'Applies to each entry in reports and exports. Your recorded times never change.',
+        none: 'None',
+        nearest: 'Nearest {{minutes}} min',
+    },
+    timeFormat: { title: 'Time format', hours12: '12-hour', hours24: '24-hour' },
+    theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
+    systemPalette: { title: 'Wallpaper colours', description: 'Match your phone’s colours' },
+    language: 'Language',
+} as const

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { useLocalization } from '../../context/localization'
+import { formatMinutes } from '../../domain/duration'
+import type { Report } from '../../domain/report'
+import { useAppTheme } from '../../theme/theme'
+import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
+
+export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode {
+    const { t, formatter } = useLocalization()
+    const { colors } = useAppTheme()
+    const duration = formatMinutes(report.totalMinutes)
+    const secondaryStyle = { color: colors.onSurfaceVariant }
+
+    return (
+        <View style={styles.row}>
+            <View style={styles.total}>
+                <Text
+                    role="heading"
+                    aria-label={t('reports.total', { duration })}
+                    variant="displayMedium"
+                    maxFontSizeMultiplier={1.4}
+                    style={TABULAR_DIGITS}
+                >
+                    {duration}
+                </Text>
+                <Text variant="bodyMedium" style={secondaryStyle}>
+                    {t('reports.decimalHours', {
+                        hours: formatter.formatDecimalHours(report.totalMs),
+                    })}
+                </Text>
+            </View>
+            <View style={styles.details}>
+                {report.isInProgress && (
+                    <Text variant="labelLarge" style={{ color: colors.primary }}>
+                        {t('common.inProgress')}
+                    </Text>
+                )}
+                <Text variant="bodyMedium" style={secondaryStyle}>
+                    {t('common.entryCount', { count: report.entryCount })}
+                </Text>
+            </View>
+        </View>
+    )
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    total: {
+        flex: 1,
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: SPACING.sm,
+    },
+    details: { alignItems: 'flex-end' },
+})
