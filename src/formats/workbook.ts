@@ -1,6 +1,6 @@
 import type * as Xlsx from 'xlsx'
-import { getColumnWidths } from './workbookCells'
 import type { WorkbookOptions, WorkbookRow } from './workbookData'
+import { getColumnWidths, getRowHeights } from './workbookLayout'
 import { buildPeriodSheet } from './workbookPeriodSheet'
 import { buildSummarySheet } from './workbookSummarySheet'
 
@@ -13,6 +13,7 @@ export function writeWorkbook(rows: readonly WorkbookRow[], options: WorkbookOpt
     for (const content of [buildPeriodSheet(rows, options), buildSummarySheet(rows, options)]) {
         const sheet = xlsx.utils.aoa_to_sheet(content.rows, { dense: true })
         sheet['!cols'] = getColumnWidths(content.rows)
+        sheet['!rows'] = getRowHeights(content.rows)
         xlsx.utils.book_append_sheet(workbook, sheet, content.name)
     }
     // Without bookSST, text is written as a formula's result, which some viewers do not show.

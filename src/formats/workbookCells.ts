@@ -1,4 +1,4 @@
-import type { CellObject, WorkSheet } from 'xlsx'
+import type { CellObject } from 'xlsx'
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/duration'
 import { getCurrencyDecimals, toMajorUnits } from '../domain/money'
 import { getUtcOffsetMin } from '../domain/wallTime'
@@ -12,8 +12,6 @@ export interface SheetContent {
 }
 
 const UNIX_EPOCH_SERIAL_DAYS = 25569
-const COLUMN_PADDING = 3
-const MAX_COLUMN_WIDTH = 60
 
 /**
  * A string cell, which is never evaluated as a formula. Readers decode `_x0041_` to "A", so an underscore
@@ -26,6 +24,11 @@ export function createTextCell(text: string | null): Cell {
         (character) => `_x${character.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}_`,
     )
     return { t: 's', v: encodedText }
+}
+
+/** A label above or among numbers. The writer has no cell styles, but this format fills the left with spaces. */
+export function createRightAlignedCell(label: string): Cell {
+    return { t: 's', v: label, z: '* @' }
 }
 
 /** The device's wall time in days since the spreadsheet epoch, to the second. */
@@ -56,23 +59,4 @@ export function addFormula(cell: CellObject, formula: string): CellObject {
 /** For the first 26 columns. */
 export function getColumnLetter(columnIndex: number): string {
     return String.fromCharCode('A'.charCodeAt(0) + columnIndex)
-}
-
-/** An upper bound in characters. A number too wide for its column would read "###". */
-function estimateWidth(cell: Cell): number {
-    if (typeof cell?.v === 'string') return cell.v.length
-    if (typeof cell?.v !== 'number') return 0
-    const numberFormat = String(cell.z)
-    const isDateOrTime = numberFormat.includes('mm')
-    return numberFormat.length + (isDateOrTime ? 0 : String(Math.round(cell.v)).length)
-}
-
-export function getColumnWidths(rows: readonly Cell[][]): NonNullable<WorkSheet['!cols']> {
-    const widths: number[] = []
-    for (const row of rows) {
-        row.forEach((cell, columnIndex) => {
-            widths[columnIndex] = Math.max(widths[columnIndex] ?? 0, estimateWidth(cell))
-        })
-    }
-    return widths.map((width) => ({ wch: Math.min(width + COLUMN_PADDING, MAX_COLUMN_WIDTH) }))
 }

@@ -1,10 +1,12 @@
 import { getShareableNote } from '../domain/entry'
 import type { TimeEntry } from '../domain/types'
+import { formatCoordinates } from './coordinates'
 import {
     addFormula,
     createHoursCell,
     createMoneyCell,
     createNumberCell,
+    createRightAlignedCell,
     createTextCell,
     getColumnLetter,
     getSerialTime,
@@ -31,6 +33,14 @@ const ALL_COLUMNS = [...COLUMNS, ...PAY_COLUMNS]
 type PeriodColumn = (typeof ALL_COLUMNS)[number]
 type CellsByColumn = Partial<Record<PeriodColumn, Cell>>
 
+const NUMBER_COLUMNS: readonly PeriodColumn[] = [
+    'start',
+    'end',
+    'hours',
+    'roundedHours',
+    ...PAY_COLUMNS,
+]
+
 // ISO order reads the same in every region, also after the sheet is saved as CSV.
 const DATE_FORMAT = 'yyyy-mm-dd'
 
@@ -40,13 +50,18 @@ export function getColumnRange(column: PeriodColumn, rowCount: number): string {
     return `${letter}2:${letter}${rowCount + 1}`
 }
 
+function createHeaderCell(column: PeriodColumn, { labels }: WorkbookOptions): Cell {
+    const label = labels.columns[column]
+    return NUMBER_COLUMNS.includes(column) ? createRightAlignedCell(label) : createTextCell(label)
+}
+
 function formatLocation(
     latitude: number | null,
     longitude: number | null,
     accuracyM: number | null,
 ): string | null {
     if (latitude === null || longitude === null) return null
-    const coordinates = `${latitude.toFixed(5)}, ${longitude.toFixed(5)}`
+    const coordinates = formatCoordinates(latitude, longitude)
     return accuracyM === null ? coordinates : `${coordinates} (±${Math.ceil(accuracyM)} m)`
 }
 
@@ -60,7 +75,8 @@ function buildTimeCells(row: WorkbookRow, options: WorkbookOptions): CellsByColu
     const serialStart = getSerialTime(row.startAt)
     const date = createNumberCell(Math.floor(serialStart), DATE_FORMAT)
     const start = createNumberCell(serialStart, timeFormat)
-    if (row.endAt === null) return { date, start, end: createTextCell(options.labels.inProgress) }
+    if (row.endAt === null)
+        return { date, start, end: createRightAlignedCell(options.labels.inProgress) }
 
     const serialEnd = getSerialTime(row.endAt)
     const isSameDay = Math.floor(serialEnd) === Math.floor(serialStart)
@@ -119,7 +135,7 @@ export function buildPeriodSheet(
     return {
         name: options.labels.periodSheet,
         rows: [
-            columns.map((column) => createTextCell(options.labels.columns[column])),
+            columns.map((column) => createHeaderCell(column, options)),
             ...rows.map((row) => orderCells(buildEntryCells(row, options))),
             orderCells(buildTotalCells(rows, options)),
         ],

@@ -3,6 +3,7 @@ import {
     addFormula,
     createHoursCell,
     createMoneyCell,
+    createRightAlignedCell,
     createTextCell,
     getColumnLetter,
     type Cell,
@@ -66,7 +67,10 @@ export function buildSummarySheet(
     const headerRows: Cell[][] = [
         ...options.details.map(({ label, value }) => [label, value].map(createTextCell)),
         [],
-        ['activity' as const, ...columns].map((column) => createTextCell(labels.columns[column])),
+        [
+            createTextCell(labels.columns.activity),
+            ...columns.map((column) => createRightAlignedCell(labels.columns[column])),
+        ],
     ]
     const firstRowNumber = headerRows.length + 1
     const sheetPrefix = `'${labels.periodSheet}'!`

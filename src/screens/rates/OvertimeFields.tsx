@@ -18,7 +18,7 @@ export function OvertimeFields({
     invalidFields,
     onChange,
 }: Readonly<OvertimeFieldsProps>): ReactNode {
-    const { t } = useLocalization()
+    const { t, formatter } = useLocalization()
     return (
         <>
             <Section>
@@ -48,6 +48,9 @@ export function OvertimeFields({
                         <TextField
                             selectTextOnFocus
                             label={t('pay.form.multiplier')}
+                            hint={t('pay.form.multiplierHint', {
+                                example: formatter.formatNumber(1.5),
+                            })}
                             inputMode="decimal"
                             value={draft.multiplierText}
                             error={

@@ -30,9 +30,10 @@ export const pay = {
         replacesRate: 'Saving replaces the rate that starts on this day.',
         overtime: 'Weekly overtime',
         overtimeDescription: 'Pay more above a number of hours a week',
-        threshold: 'After hours a week',
+        threshold: 'Hours a week before overtime',
         thresholdError: 'Type hours like 40, up to 168',
-        multiplier: 'Multiply rate by',
+        multiplier: 'Overtime multiplier',
+        multiplierHint: '{{example}} is time and a half.',
         multiplierError: 'Type a number from 1 to 10',
         oneJob: 'An activity with a rate stands for one job. Hours in other activities don’t count toward its overtime.',
     },
@@ -52,7 +53,7 @@ export const pay = {
         example: 'Amounts will look like {{amount}}',
         noConversion: 'Your rates keep their numbers. No exchange rate is applied.',
         roundingWarning:
-            '{{currencyCode}} has fewer decimals, so these rates will be rounded for good:',
+            '{{currencyCode}} has fewer decimals, so these rates will be permanently rounded:',
         change: 'Change',
     },
     exportSettings: {

@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native'
+import { flushEffects, renderApp } from '../../../test/renderApp'
+
+it('saves the name and what to leave out of the file', async () => {
+    const app = await renderApp({ url: '/export-settings' })
+    await app.user.type(screen.getByLabelText('Your name'), ' A. Lee ')
+    await app.user.press(screen.getByRole('switch', { name: 'Locations' }))
+
+    await app.user.press(screen.getByRole('button', { name: 'Save' }))
+    await flushEffects()
+
+    expect(await app.repository.settings.get()).toMatchObject({
+        exportName: 'A. Lee',
+        isLocationExported: false,
+        isAmountExported: true,
+    })
+})
