@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import type { Page } from '@playwright/test'
-import { pickBackupFile } from './support/backup'
+import { chooseFile } from './support/chooseFile'
 import { expect, test } from './support/fixtures'
 
 async function downloadBackup(page: Page) {
@@ -22,7 +22,7 @@ test('a backup brings back everything after "Delete all data"', async ({ page, p
     await expect(page.getByText('All data deleted')).toBeVisible()
 
     await preview.relaunch('/backup')
-    await pickBackupFile(page, page.getByRole('button', { name: 'Restore from a file' }), backup)
+    await chooseFile(page, 'Restore from a file', 'backup.json', backup)
     await expect(page.getByRole('listitem', { name: 'Entries: now 0, afterwards' })).toBeVisible()
     await page.getByRole('button', { name: 'Replace', exact: true }).click()
     await expect(page.getByText('Backup restored')).toBeVisible()

@@ -1,5 +1,9 @@
-import { pickBackupFile, SAMPLE_BACKUP } from '../support/backup'
+import { readFileSync } from 'node:fs'
+import path from 'node:path'
+import { chooseFile } from '../support/chooseFile'
 import { test } from '../support/fixtures'
+
+const SAMPLE_BACKUP = readFileSync(path.join(__dirname, '../../test/fixtures/backup-v1.json'))
 
 test('backup', async ({ page, preview, t, capture }) => {
     await preview.open('/backup', { demo: 'recentWeeks' })
@@ -22,18 +26,15 @@ test('backup', async ({ page, preview, t, capture }) => {
 
 test('restore', async ({ page, preview, t, capture }) => {
     await preview.open('/backup', { demo: 'recentWeeks', now: '2026-06-12 15:00' })
-    const restoreButton = page.getByRole('button', { name: t('backup.restore.fromFile') })
+    const pickFile = (content: Buffer) =>
+        chooseFile(page, t('backup.restore.fromFile'), 'backup.json', content)
 
-    await pickBackupFile(
-        page,
-        restoreButton,
-        Buffer.from(String(SAMPLE_BACKUP).replace('40.74171', '140')),
-    )
+    await pickFile(Buffer.from(String(SAMPLE_BACKUP).replace('40.74171', '140')))
     await page.getByText(t('backup.refusal.title')).waitFor()
     await capture('refused')
     await page.getByRole('button', { name: t('common.ok'), exact: true }).click()
 
-    await pickBackupFile(page, restoreButton, SAMPLE_BACKUP)
+    await pickFile(SAMPLE_BACKUP)
     await page.getByText(t('backup.preview.title.file')).waitFor()
     await capture('preview')
 

@@ -269,6 +269,16 @@ describe('startAutomaticBackup', () => {
         expect(listFiles(context)).toEqual(['2026-06-10-150000'])
     })
 
+    it('does not back up when the app returns to the foreground', async () => {
+        const { context } = await createStartedContext()
+        await recordClockIn(context)
+
+        context.services.lifecycle.emit('foreground')
+        await flushPromises()
+
+        expect(listFiles(context)).toEqual(['2026-06-10-150000'])
+    })
+
     it('includes a note that is still being typed', async () => {
         const entry = buildEntry(OPEN_ENTRY)
         const { context } = await createStartedContext({ entries: [entry] })
