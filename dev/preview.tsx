@@ -15,7 +15,12 @@ declare global {
     var hourmarkPreview: PreviewHandle
 }
 
-globalThis.hourmarkPreview = { setDevice: useDeviceStore.setState, leaveAndReturn }
+globalThis.hourmarkPreview = {
+    setDevice(changes) {
+        useDeviceStore.setState(changes)
+    },
+    leaveAndReturn,
+}
 
 const services = createPreviewServices()
 

@@ -7,6 +7,7 @@ import { createBrowserBackupDirectories } from './fakes/backupDirectories'
 import { injectFaults } from './fakes/database'
 import { getNowMs, useDeviceStore } from './fakes/deviceStore'
 import { createBrowserFiles } from './fakes/files'
+import { createBrowserIncomingLinks, createBrowserQuickActions } from './fakes/launcher'
 import { createBrowserLifecycle } from './fakes/lifecycle'
 import { createBrowserLinks } from './fakes/links'
 import { createBrowserLocaleProvider } from './fakes/locale'
@@ -21,6 +22,8 @@ export function createPreviewServices(): Services {
     const services: Services = {
         async openDatabase() {
             const database = await openExpoDatabase()
+            // Each file access is slow in a browser, and a bulk insert makes millions with the defaults.
+            await database.execAsync('PRAGMA cache_size = -131072; PRAGMA temp_store = MEMORY')
             await applyPendingSeed(database, services).catch((error: unknown) => {
                 // The app would hide the cause behind its recovery screen.
                 reportError(error)
@@ -37,6 +40,7 @@ export function createPreviewServices(): Services {
         clipboard: createExpoClipboard(),
         files,
         haptics: { playConfirmation: () => undefined },
+        incomingLinks: createBrowserIncomingLinks(),
         lifecycle: createBrowserLifecycle(),
         links: createBrowserLinks(),
         locale: createBrowserLocaleProvider(),
@@ -47,7 +51,7 @@ export function createPreviewServices(): Services {
                 document.body.style.backgroundColor = color
             },
         },
-        quickActions: {},
+        quickActions: createBrowserQuickActions(),
         scheduler: createBrowserScheduler(),
         sharing: createBrowserSharing(files),
     }

@@ -4,18 +4,20 @@ import { fileURLToPath } from 'node:url'
 
 const expoCliPath = createRequire(import.meta.url).resolve('expo/bin/cli')
 const devDirectory = fileURLToPath(new URL('.', import.meta.url))
+const polyfillPath = fileURLToPath(new URL('node20Polyfill.js', import.meta.url))
 
 const server = spawn(
     process.execPath,
-    [expoCliPath, 'start', devDirectory, ...process.argv.slice(2)],
+    ['--require', polyfillPath, expoCliPath, 'start', devDirectory, ...process.argv.slice(2)],
     {
         stdio: 'inherit',
-        // The CLI must not contact Expo's servers, download its debugger or write dev/tsconfig.json.
         env: {
             EXPO_OFFLINE: '1',
             EXPO_NO_TELEMETRY: '1',
+            // The root tsconfig.json covers this directory.
             EXPO_NO_TYPESCRIPT_SETUP: '1',
-            EXPO_UNSTABLE_HEADLESS: '1',
+            // Headless mode skips the debugger download, but also hides the QR code.
+            EXPO_UNSTABLE_HEADLESS: String(!process.stdout.isTTY),
             ...process.env,
         },
     },

@@ -18,15 +18,16 @@ const FIX_PRODUCERS: Record<LocationResult, () => Promise<LocationFix>> = {
 }
 
 export function createBrowserLocationProvider(): LocationProvider {
-    const { getState, setState } = useDeviceStore
     return {
-        getPermission: () => Promise.resolve(getState().locationPermission),
+        getPermission: () => Promise.resolve(useDeviceStore.getState().locationPermission),
         requestPermission() {
-            if (getState().locationPermission === 'undetermined') {
-                setState({ locationPermission: getState().locationPromptResult })
+            if (useDeviceStore.getState().locationPermission === 'undetermined') {
+                useDeviceStore.setState({
+                    locationPermission: useDeviceStore.getState().locationPromptResult,
+                })
             }
-            return Promise.resolve(getState().locationPermission)
+            return Promise.resolve(useDeviceStore.getState().locationPermission)
         },
-        getFix: () => FIX_PRODUCERS[getState().locationResult](),
+        getFix: () => FIX_PRODUCERS[useDeviceStore.getState().locationResult](),
     }
 }

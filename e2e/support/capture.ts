@@ -26,6 +26,7 @@ export async function captureScreen(page: Page, testInfo: TestInfo, name: string
     // A pointer left over a control would show a hover state that no phone has.
     await page.mouse.move(0, 0)
     await page.evaluate(() => document.fonts.ready)
+    // eslint-disable-next-line sonarjs/no-fixed-wait-in-tests -- No event marks the end of a transition, and a spinner never ends.
     await page.waitForTimeout(TRANSITION_MS)
     await page.screenshot({
         path: path.join(OUTPUT_DIRECTORY, testInfo.project.name, fileName),

@@ -8,6 +8,10 @@ import {
     type ConfigPlugin,
 } from 'expo/config-plugins'
 
+interface Component {
+    $: { 'android:name': string }
+}
+
 const SOURCE_DIRECTORY = 'src/plugins/alarm'
 
 const RECEIVER_ACTIONS = [
@@ -17,32 +21,28 @@ const RECEIVER_ACTIONS = [
 ]
 
 // expo-notifications sends its events to the receiver with the highest priority; its own has -1.
+const INTENT_FILTER = {
+    // Expo's type for these attributes lacks android:priority.
+    $: { 'android:priority': '1' } as object,
+    action: RECEIVER_ACTIONS.map((action) => ({ $: { 'android:name': action } })),
+}
+
 const RECEIVER = {
-    $: { 'android:name': 'app.hourmark.alarm.AlarmReceiver', 'android:exported': 'false' },
-    'intent-filter': [
-        {
-            $: { 'android:priority': '1' },
-            action: RECEIVER_ACTIONS.map((action) => ({ $: { 'android:name': action } })),
-        },
-    ],
-} satisfies Component
+    $: { 'android:name': 'app.hourmark.alarm.AlarmReceiver', 'android:exported': 'false' as const },
+    'intent-filter': [INTENT_FILTER],
+}
 
 // Its own task keeps the app's screens, and so the user's data, behind the lock screen.
 const ACTIVITY = {
     $: {
         'android:name': 'app.hourmark.alarm.AlarmActivity',
-        'android:exported': 'false',
+        'android:exported': 'false' as const,
         'android:excludeFromRecents': 'true',
         'android:taskAffinity': 'app.hourmark.alarm',
         'android:showWhenLocked': 'true',
         'android:turnScreenOn': 'true',
         'android:theme': '@style/Theme.Hourmark.Alarm',
     },
-} satisfies Component
-
-interface Component {
-    $: { 'android:name': string; 'android:exported'?: 'true' | 'false'; [name: string]: unknown }
-    'intent-filter'?: unknown
 }
 
 /** Prebuild can run again on an existing project, whose manifest already has `component`. */
