@@ -5,6 +5,7 @@ import { useAppStore } from '../store/appStore'
 import { useNow } from '../store/useNow'
 import { BreakLabel } from './BreakLabel'
 import { EntryRow } from './EntryRow'
+import { openEntryDetail } from './openEntryDetail'
 import { Section } from './Section'
 
 /** A card of today's `entries`, which are sorted by ascending `startAt` and shown newest first. */
@@ -22,6 +23,9 @@ export function EntryGroup({ entries }: Readonly<{ entries: readonly TimeEntry[]
                         date={today}
                         nowMs={nowMs}
                         isOverlapping={overlappingEntryIds.has(entry.id)}
+                        onPress={() => {
+                            openEntryDetail(entry.id)
+                        }}
                     />
                     <BreakLabel breakMs={breakMsByEntryId.get(entry.id)} />
                 </Fragment>

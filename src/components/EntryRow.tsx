@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View, type AccessibilityProps } from 'react-native'
+import { StyleSheet, View, type ViewProps } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import { useLocalization } from '../context/localization'
 import { formatDuration } from '../domain/duration'
@@ -12,10 +12,9 @@ import { useAppStore } from '../store/appStore'
 import { useAppTheme } from '../theme/theme'
 import { RADIUS, SPACING, TABULAR_DIGITS } from '../theme/tokens'
 import type { IconName } from './iconName'
-import { openEntryDetail } from './openEntryDetail'
 
 export interface EntryRowProps extends Pick<
-    AccessibilityProps,
+    ViewProps,
     'accessibilityActions' | 'onAccessibilityAction'
 > {
     entry: TimeEntry
@@ -24,11 +23,12 @@ export interface EntryRowProps extends Pick<
     nowMs: number
     isOverlapping: boolean
     isNoteShown?: boolean
+    onPress: () => void
 }
 
-interface Mark {
+interface Badge {
     label: string
-    color: 'primary' | 'error' | 'onSurfaceVariant'
+    isWarning: boolean
 }
 
 /** Null for an entry that lies within `date`. */
@@ -48,14 +48,32 @@ function describeOtherDay(
         : t('entries.row.endsOn', { date: formatter.formatDate(endDate, 'monthDay') })
 }
 
-function listMarks(props: EntryRowProps, localization: Localization): Mark[] {
-    const { t } = localization
-    const marks: Mark[] = []
+function listBadges(props: EntryRowProps, localization: Localization): Badge[] {
+    const badges: Badge[] = []
     const otherDay = describeOtherDay(props, localization)
-    if (otherDay !== null) marks.push({ label: otherDay, color: 'onSurfaceVariant' })
-    if (props.entry.endAt === null) marks.push({ label: t('common.inProgress'), color: 'primary' })
-    if (props.isOverlapping) marks.push({ label: t('entries.row.overlaps'), color: 'error' })
-    return marks
+    if (otherDay !== null) badges.push({ label: otherDay, isWarning: false })
+    if (props.isOverlapping)
+        badges.push({ label: localization.t('entries.row.overlaps'), isWarning: true })
+    return badges
+}
+
+function BadgeLabel({ label, isWarning }: Readonly<Badge>): ReactNode {
+    const { colors } = useAppTheme()
+    return (
+        <View
+            style={[
+                styles.badge,
+                { backgroundColor: isWarning ? colors.errorContainer : colors.secondaryContainer },
+            ]}
+        >
+            <Text
+                variant="labelSmall"
+                style={{ color: isWarning ? colors.onErrorContainer : colors.onSecondaryContainer }}
+            >
+                {label}
+            </Text>
+        </View>
+    )
 }
 
 function listIcons(entry: TimeEntry, { t }: Localization): { name: IconName; label: string }[] {
@@ -72,9 +90,8 @@ function listIcons(entry: TimeEntry, { t }: Localization): { name: IconName; lab
     return icons
 }
 
-/** A tap opens the entry. */
 export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
-    const { entry, nowMs, isNoteShown = false, accessibilityActions, onAccessibilityAction } = props
+    const { entry, nowMs, isNoteShown = false } = props
     const localization = useLocalization()
     const { t, formatter } = localization
     const { colors } = useAppTheme()
@@ -87,14 +104,16 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
         end: entry.endAt === null ? t('entries.row.now') : formatter.formatTime(entry.endAt),
     })
     const duration = formatDuration(getDurationMs(entry, nowMs))
-    const marks = listMarks(props, localization)
+    const status = entry.endAt === null ? t('common.inProgress') : null
+    const badges = listBadges(props, localization)
     const icons = listIcons(entry, localization)
     const note = isNoteShown ? entry.note : null
     const labels = [
         activity?.name,
         times,
         duration,
-        ...[...marks, ...icons].map(({ label }) => label),
+        status,
+        ...[...badges, ...icons].map(({ label }) => label),
         note,
     ]
     const secondaryColor = { color: colors.onSurfaceVariant }
@@ -103,11 +122,9 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
         <TouchableRipple
             role="button"
             aria-label={labels.filter(Boolean).join(', ')}
-            accessibilityActions={accessibilityActions}
-            onAccessibilityAction={onAccessibilityAction}
-            onPress={() => {
-                openEntryDetail(entry.id)
-            }}
+            accessibilityActions={props.accessibilityActions}
+            onAccessibilityAction={props.onAccessibilityAction}
+            onPress={props.onPress}
         >
             <View style={styles.row}>
                 <View style={[styles.accent, { backgroundColor: activity?.color }]} />
@@ -118,16 +135,10 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
                     <View style={styles.details}>
                         <Text variant="bodyMedium" style={[styles.detail, secondaryColor]}>
                             {times}
+                            {status !== null && (
+                                <Text style={{ color: colors.primary }}> · {status}</Text>
+                            )}
                         </Text>
-                        {marks.map(({ label, color }) => (
-                            <Text
-                                key={label}
-                                variant="bodyMedium"
-                                style={[styles.detail, { color: colors[color] }]}
-                            >
-                                · {label}
-                            </Text>
-                        ))}
                         <View style={styles.icons}>
                             {icons.map(({ name }) => (
                                 <Icon
@@ -138,6 +149,9 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
                                 />
                             ))}
                         </View>
+                        {badges.map((badge) => (
+                            <BadgeLabel key={badge.label} {...badge} />
+                        ))}
                     </View>
                     {note !== null && (
                         <Text variant="bodyMedium" numberOfLines={2} style={secondaryColor}>
@@ -175,5 +189,11 @@ const styles = StyleSheet.create({
         columnGap: SPACING.xs,
     },
     detail: { ...TABULAR_DIGITS, flexShrink: 1 },
+    badge: {
+        marginVertical: 1,
+        paddingHorizontal: 6,
+        paddingVertical: 1,
+        borderRadius: RADIUS.full,
+    },
     icons: { flexDirection: 'row', gap: SPACING.xs },
 })

@@ -4,9 +4,9 @@ import { buildPlaceholders } from './sql'
 
 export interface EntryFilter {
     /** Missing or empty means every activity. */
-    activityIds?: readonly string[] | undefined
+    activityIds?: readonly string[]
     /** Keeps the entries whose note contains `text`, and all those of `matchingActivityIds`. */
-    search?: { text: string; matchingActivityIds: readonly string[] } | undefined
+    search?: { text: string; matchingActivityIds: readonly string[] }
 }
 
 export interface SqlFragment {

@@ -85,7 +85,7 @@ export function ActivityForm({
             {getTargetMinutes(targets, today) !== null && (
                 <Section>
                     <SwitchRow
-                        icon="target"
+                        icon="flag-outline"
                         title={t('activities.countsTowardTarget')}
                         isOn={input.isIncludedInTarget}
                         onChange={(isIncludedInTarget) => {

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list'
-import type { ReactNode } from 'react'
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { BreakLabel } from '../../components/BreakLabel'
 import { Button } from '../../components/Button'
@@ -26,7 +26,7 @@ export function EntryList({ pages, onDelete }: Readonly<EntryListProps>): ReactN
     const nowMs = useNow()
     const { view, days, loadOlder, loadNewer } = pages
 
-    function renderItem({ item }: { item: ListItem }): ReactNode {
+    function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
         if (item.type === 'header') return <DayHeader day={item.day} nowMs={nowMs} />
 
         const rowProps = { entry: item.entry, date: item.date, nowMs }
@@ -60,14 +60,13 @@ export function EntryList({ pages, onDelete }: Readonly<EntryListProps>): ReactN
             testID="entry-list"
             data={buildListItems(days, hasFilter(view), nowMs)}
             renderItem={renderItem}
-            keyExtractor={(item) => item.key}
+            // The list holds its first visible key in place. A fixed first key lets a new day appear at the top.
+            keyExtractor={(item, index) =>
+                index === 0 && view.jumpDate === null ? 'top' : item.key
+            }
             getItemType={(item) => item.type}
             onEndReached={loadOlder}
             onEndReachedThreshold={1}
-            // At the very top of the latest entries, a new day must come into view.
-            maintainVisibleContentPosition={{
-                autoscrollToTopThreshold: view.jumpDate === null ? SPACING.sm : undefined,
-            }}
             ListHeaderComponent={
                 loadNewer && (
                     <Button

@@ -5,6 +5,7 @@ import Swipeable, {
     type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable'
 import { Icon, Text } from 'react-native-paper'
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 import { EntryRow, type EntryRowProps } from '../../components/EntryRow'
 import { openEntryDetail } from '../../components/openEntryDetail'
 import { useLocalization } from '../../context/localization'
@@ -15,15 +16,24 @@ import { SPACING } from '../../theme/tokens'
 type RowAction = 'edit' | 'delete'
 
 /** What a swipe uncovers. Screen readers get the row's accessibility actions instead. */
-function SwipeHint({ action }: Readonly<{ action: RowAction }>): ReactNode {
+function SwipeHint({
+    action,
+    progress,
+}: Readonly<{ action: RowAction; progress: SharedValue<number> }>): ReactNode {
     const { t } = useLocalization()
     const { colors } = useAppTheme()
     const isDelete = action === 'delete'
     const color = isDelete ? colors.onError : colors.onPrimary
+    // At rest its colour would show as a fringe at the card's rounded corners.
+    const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }))
     return (
-        <View
+        <Animated.View
             aria-hidden
-            style={[styles.hint, { backgroundColor: isDelete ? colors.error : colors.primary }]}
+            style={[
+                styles.hint,
+                visibility,
+                { backgroundColor: isDelete ? colors.error : colors.primary },
+            ]}
         >
             <Icon
                 source={isDelete ? 'trash-can-outline' : 'pencil-outline'}
@@ -33,7 +43,7 @@ function SwipeHint({ action }: Readonly<{ action: RowAction }>): ReactNode {
             <Text variant="labelMedium" maxFontSizeMultiplier={1.3} style={{ color }}>
                 {t(`common.${action}`)}
             </Text>
-        </View>
+        </Animated.View>
     )
 }
 
@@ -41,10 +51,12 @@ function SwipeHint({ action }: Readonly<{ action: RowAction }>): ReactNode {
 export function SwipeableEntryRow({
     onDelete,
     ...rowProps
-}: Readonly<EntryRowProps & { onDelete: (entry: TimeEntry) => void }>): ReactNode {
+}: Readonly<Omit<EntryRowProps, 'onPress'> & { onDelete: (entry: TimeEntry) => void }>): ReactNode {
     const { t } = useLocalization()
     const { colors } = useAppTheme()
     const swipeableRef = useRef<SwipeableMethods>(null)
+    // The row moves with the pointer, so the release that ends a swipe can also arrive as a press.
+    const hasDraggedRef = useRef(false)
 
     function runRowAction(actionName: string): void {
         if (actionName === 'edit') openEntryDetail(rowProps.entry.id)
@@ -56,24 +68,37 @@ export function SwipeableEntryRow({
             ref={swipeableRef}
             overshootLeft={false}
             overshootRight={false}
-            childrenContainerStyle={{ backgroundColor: colors.surfaceContainer }}
-            renderLeftActions={() => <SwipeHint action="edit" />}
-            renderRightActions={() => <SwipeHint action="delete" />}
+            renderLeftActions={(progress) => <SwipeHint progress={progress} action="edit" />}
+            renderRightActions={(progress) => <SwipeHint progress={progress} action="delete" />}
+            onSwipeableOpenStartDrag={() => {
+                hasDraggedRef.current = true
+            }}
             onSwipeableWillOpen={(direction) => {
                 swipeableRef.current?.close()
                 runRowAction(direction === SwipeDirection.RIGHT ? 'edit' : 'delete')
             }}
         >
-            <EntryRow
-                {...rowProps}
-                accessibilityActions={[
-                    { name: 'edit', label: t('common.edit') },
-                    { name: 'delete', label: t('common.delete') },
-                ]}
-                onAccessibilityAction={(event) => {
-                    runRowAction(event.nativeEvent.actionName)
+            <View
+                style={{ backgroundColor: colors.surfaceContainer }}
+                onStartShouldSetResponderCapture={() => {
+                    hasDraggedRef.current = false
+                    return false
                 }}
-            />
+            >
+                <EntryRow
+                    {...rowProps}
+                    onPress={() => {
+                        if (!hasDraggedRef.current) runRowAction('edit')
+                    }}
+                    accessibilityActions={[
+                        { name: 'edit', label: t('common.edit') },
+                        { name: 'delete', label: t('common.delete') },
+                    ]}
+                    onAccessibilityAction={(event) => {
+                        runRowAction(event.nativeEvent.actionName)
+                    }}
+                />
+            </View>
         </Swipeable>
     )
 }

@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router'
-import { useEffect, useState } from 'react'
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router'
+import { useState } from 'react'
 import { isLocalDate } from '../../domain/localDate'
 import type { LocalDate } from '../../domain/types'
 import { useAppStore } from '../../store/appStore'
@@ -16,7 +16,7 @@ export interface EntryView {
 
 export type ViewChanges = Partial<Omit<EntryView, 'id'>>
 
-export const UNFILTERED: Required<ViewChanges> = {
+export const UNFILTERED: Omit<EntryView, 'id'> = {
     activityIds: [],
     searchText: undefined,
     jumpDate: null,
@@ -32,13 +32,22 @@ export function hasFilter(view: EntryView): boolean {
 
 /** The route parameters `date` and `activityIds` (comma-separated) replace the view. */
 export function useEntryView(): [EntryView, (changes: ViewChanges) => void] {
-    const { date, activityIds } = useLocalSearchParams<{ date?: string; activityIds?: string }>()
+    const params = useLocalSearchParams()
+    // A parameter that a link repeats arrives as an array.
+    const date = params.date?.toString()
+    const activityIds = params.activityIds?.toString()
     const activities = useAppStore((state) => state.activities)
+    const today = useAppStore((state) => state.today)
     const [view, setView] = useState<EntryView>({ ...UNFILTERED, id: 0 })
     const [appliedDate, setAppliedDate] = useState<string>()
 
     function changeView(changes: ViewChanges): void {
-        setView((currentView) => ({ ...currentView, ...changes, id: currentView.id + 1 }))
+        setView((currentView) => {
+            const nextView = { ...currentView, ...changes, id: currentView.id + 1 }
+            // No entry is newer than today.
+            const isLatest = nextView.jumpDate !== null && nextView.jumpDate >= today
+            return isLatest ? { ...nextView, jumpDate: null } : nextView
+        })
     }
 
     if (date !== appliedDate) {
@@ -53,9 +62,9 @@ export function useEntryView(): [EntryView, (changes: ViewChanges) => void] {
     }
 
     // Clearing the parameters lets the same link take effect a second time.
-    useEffect(() => {
+    useFocusEffect(() => {
         if (date !== undefined) router.setParams({ date: undefined, activityIds: undefined })
-    }, [date])
+    })
 
     // A deleted activity has no chip that could deselect it.
     const existingIds = view.activityIds.filter((id) =>

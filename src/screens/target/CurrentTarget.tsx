@@ -36,7 +36,7 @@ export function CurrentTarget({
             </Section>
             <Caption>{t('target.explanation')}</Caption>
             <Section>
-                <ListRow icon="target" title={t('target.change')} onPress={onChange} />
+                <ListRow icon="flag-outline" title={t('target.change')} onPress={onChange} />
                 <ListRow
                     icon="plus-minus-variant"
                     title={t('target.startingBalance')}

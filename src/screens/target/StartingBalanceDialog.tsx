@@ -53,7 +53,9 @@ export function StartingBalanceDialog({ onClose }: Readonly<{ onClose: () => voi
                 onChangeText={setText}
                 error={minutes === null && t('target.startingHoursError')}
                 hint={
-                    minutes === null ? undefined : formatSignedDuration(sign * minutes * MINUTE_MS)
+                    minutes === null || minutes === 0
+                        ? undefined
+                        : formatSignedDuration(sign * minutes * MINUTE_MS)
                 }
                 keyboardType="numbers-and-punctuation"
                 selectTextOnFocus

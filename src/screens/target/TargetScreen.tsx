@@ -27,7 +27,7 @@ function TargetContent({ targets }: Readonly<{ targets: readonly DailyTarget[] }
         <>
             {targetMinutes === null ? (
                 <EmptyState
-                    icon="target"
+                    icon="flag-outline"
                     title={t('target.empty.title')}
                     message={t('target.empty.message')}
                     action={{ label: t('target.set'), onPress: openDialog }}

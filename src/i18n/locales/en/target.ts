@@ -3,7 +3,7 @@ export const target = {
     empty: {
         title: 'No daily target',
         message:
-            'Set the hours of a working day to see when you’re done, and how far ahead or behind you are.',
+            'Set the hours of a working day to see when you’re done and keep a running balance.',
     },
     set: 'Set a target',
     change: 'Change target',
