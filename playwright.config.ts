@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test'
 import { LAUNCH_OPTIONS } from './e2e/support/browser'
 
-const PREVIEW_URL = 'http://localhost:8081'
+// CI has its own port, so that it never tests the dev server of another checkout.
+const PORT = process.env.CI ? 8082 : 8081
+const PREVIEW_URL = `http://localhost:${PORT}`
 
 export default defineConfig({
     testDir: 'e2e',
@@ -25,9 +27,9 @@ export default defineConfig({
         screenshot: 'only-on-failure',
     },
     webServer: {
-        command: 'npm run dev -- --localhost --port 8081',
+        command: `npm run dev -- --localhost --port ${PORT}`,
         url: `${PREVIEW_URL}/status`,
-        reuseExistingServer: true,
+        reuseExistingServer: !process.env.CI,
         timeout: 120_000,
     },
 })

@@ -6,7 +6,7 @@ const DEMO_SET_LABELS: [DemoSetName, string][] = [
     ['recentWeeks', 'Six weeks'],
     ['longContent', 'Long names and notes'],
     ['fiveYears', 'Five years'],
-    ['hundredThousand', '100,000 entries'],
+    ['hundredThousand', '100,000 entries (slow to load)'],
     ['empty', 'Fresh install'],
 ]
 

@@ -69,3 +69,8 @@
     flex-wrap: wrap;
     gap: 6px;
 }
+
+/* A multiline field grows with its text on a phone. */
+textarea {
+    field-sizing: content;
+}
