@@ -1,4 +1,5 @@
 import { registerRootComponent } from 'expo'
+import './coveredScreens.css'
 import { useDeviceStore, type DeviceState } from './fakes/deviceStore'
 import { leaveAndReturn } from './fakes/lifecycle'
 import './panel/panel.css'

@@ -52,6 +52,7 @@
     }
 
     button,
+    input,
     select {
         min-height: 32px;
         font: inherit;
@@ -68,6 +69,7 @@
     display: flex;
     flex-wrap: wrap;
     gap: 6px;
+    margin-bottom: 6px;
 }
 
 /* A multiline field grows with its text on a phone. */
