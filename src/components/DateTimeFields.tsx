@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react'
+import { useLocalization } from '../context/localization'
 import type { LocalDate } from '../domain/types'
 import type { WallTimeInput } from '../domain/wallTimeInput'
 import { DateField } from './DateField'
@@ -7,6 +8,8 @@ import { Notice } from './Notice'
 import { ClockChangeNotice, WallTimeField } from './WallTimeField'
 
 const DATE_FIELD_WIDTH = 164
+/** Fits a time without AM or PM. */
+const SHORT_TIME_FIELD_WIDTH = 110
 
 interface DateTimeFieldsProps {
     dateLabel: string
@@ -29,10 +32,17 @@ export function DateTimeFields({
     minDate,
     maxDate,
 }: Readonly<DateTimeFieldsProps>): ReactNode {
+    const { formatter } = useLocalization()
     const hasError = Boolean(error)
     return (
         <>
-            <FieldRow firstFieldWidth={DATE_FIELD_WIDTH}>
+            <FieldRow
+                minWidths={
+                    formatter.is24Hour
+                        ? [DATE_FIELD_WIDTH, SHORT_TIME_FIELD_WIDTH]
+                        : [DATE_FIELD_WIDTH]
+                }
+            >
                 <DateField
                     label={dateLabel}
                     dateStyle="date"

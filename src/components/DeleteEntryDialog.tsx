@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react'
 import { deleteEntry } from '../actions/deleteEntry'
 import { useLocalization } from '../context/localization'
-import { getLocalDate } from '../domain/localDate'
 import type { TimeEntry } from '../domain/types'
+import { describeEntryTimes } from '../i18n/entryTimes'
 import { useAppStore } from '../store/appStore'
 import { useActivity } from '../store/useActivity'
 import { useRunAction } from '../store/useRunAction'
@@ -20,7 +20,8 @@ export function DeleteEntryDialog({
     onClose,
     onDeleted,
 }: Readonly<DeleteEntryDialogProps>): ReactNode {
-    const { t, formatter } = useLocalization()
+    const localization = useLocalization()
+    const { t } = localization
     const runAction = useRunAction()
     const showToast = useAppStore((state) => state.showToast)
     const activity = useActivity(entry.activityId)
@@ -42,12 +43,7 @@ export function DeleteEntryDialog({
             title={t('entryForm.delete.title')}
             message={t('entryForm.delete.message', {
                 activity: activity?.name ?? '',
-                date: formatter.formatDate(getLocalDate(entry.startAt), 'weekdayDate'),
-                start: formatter.formatTime(entry.startAt),
-                end:
-                    entry.endAt === null
-                        ? t('common.inProgress')
-                        : formatter.formatTime(entry.endAt),
+                times: describeEntryTimes(entry, localization),
             })}
             confirmLabel={t('common.delete')}
             onConfirm={() => void confirmDeletion()}

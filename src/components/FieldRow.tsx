@@ -2,19 +2,17 @@ import { Children, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { SPACING } from '../theme/tokens'
 
+/** Fits "12:30 PM" and a trailing button. */
 const DEFAULT_FIELD_WIDTH = 134
 
 interface FieldRowProps {
-    /** The width that the first field needs at the default font size. */
-    firstFieldWidth?: number
+    /** The width that each field needs at the default font size. */
+    minWidths?: readonly number[]
     children: ReactNode
 }
 
 /** Puts fields side by side, or below each other on a narrow screen and at a large font size. */
-export function FieldRow({
-    firstFieldWidth = DEFAULT_FIELD_WIDTH,
-    children,
-}: Readonly<FieldRowProps>): ReactNode {
+export function FieldRow({ minWidths, children }: Readonly<FieldRowProps>): ReactNode {
     const { fontScale } = useWindowDimensions()
     return (
         <View style={styles.row}>
@@ -23,8 +21,7 @@ export function FieldRow({
                     style={[
                         styles.field,
                         {
-                            flexBasis:
-                                (index === 0 ? firstFieldWidth : DEFAULT_FIELD_WIDTH) * fontScale,
+                            flexBasis: (minWidths?.[index] ?? DEFAULT_FIELD_WIDTH) * fontScale,
                         },
                     ]}
                 >

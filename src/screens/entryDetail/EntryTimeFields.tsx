@@ -44,6 +44,8 @@ export function EntryTimeFields({
     const { t } = localization
     const endInput = draft.end ?? (entry.endAt === null ? null : createWallTimeInput(entry.endAt))
     const endAt = endInput && getInputInstant(endInput)
+    const errorMessage = error && describeEntryTimeError(error, localization)
+    const isMessageAtEnd = endInput !== null && isEndError(error)
 
     return (
         <>
@@ -51,7 +53,7 @@ export function EntryTimeFields({
                 dateLabel={t('entryForm.detail.startDate')}
                 timeLabel={t('entryForm.start')}
                 value={draft.start ?? createWallTimeInput(entry.startAt)}
-                error={isStartError(error)}
+                error={isMessageAtEnd ? isStartError(error) : errorMessage}
                 maxDate={getLocalDate(nowMs)}
                 onChange={(start) => {
                     onChange({ start })
@@ -62,7 +64,7 @@ export function EntryTimeFields({
                     dateLabel={t('entryForm.detail.endDate')}
                     timeLabel={t('entryForm.end')}
                     value={endInput}
-                    error={isEndError(error)}
+                    error={isMessageAtEnd && errorMessage}
                     onChange={(end) => {
                         onChange({ end })
                     }}
@@ -77,7 +79,6 @@ export function EntryTimeFields({
                     }}
                 />
             )}
-            {error && <Notice tone="error" message={describeEntryTimeError(error, localization)} />}
             {overlappingStartAt !== null && (
                 <Notice
                     icon="alert-outline"

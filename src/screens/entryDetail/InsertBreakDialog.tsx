@@ -7,6 +7,7 @@ import { formatDuration } from '../../domain/duration'
 import { findBreakError, inferDateInRange, suggestBreak } from '../../domain/entrySplit'
 import { getWorkedMs, resolveTimePair } from '../../domain/manualEntry'
 import type { TimeRange } from '../../domain/types'
+import { describeEntryTimes } from '../../i18n/entryTimes'
 import { InnerDateField } from './InnerDateField'
 
 interface InsertBreakDialogProps {
@@ -22,7 +23,8 @@ export function InsertBreakDialog({
     onConfirm,
     onDismiss,
 }: Readonly<InsertBreakDialogProps>): ReactNode {
-    const { t, formatter } = useLocalization()
+    const localization = useLocalization()
+    const { t } = localization
     const [input, setInput] = useState(() => suggestBreak(range))
     const startInput = inferDateInRange(input.start, range)
     const breakRange = resolveTimePair(startInput, input.end)
@@ -31,7 +33,7 @@ export function InsertBreakDialog({
     return (
         <ConfirmDialog
             title={t('entryForm.break.insert')}
-            message={`${formatter.formatTime(range.startAt)} – ${formatter.formatTime(range.endAt)}`}
+            message={describeEntryTimes(range, localization)}
             confirmLabel={t('entryForm.break.insertConfirm')}
             isConfirmDisabled={breakRange === null || error !== null}
             onConfirm={() => {

@@ -7,6 +7,7 @@ import { formatDuration } from '../../domain/duration'
 import { findGapError, inferDateInRange, suggestSplitTime } from '../../domain/entrySplit'
 import type { TimeRange } from '../../domain/types'
 import { createWallTimeInput, getInputInstant } from '../../domain/wallTimeInput'
+import { describeEntryTimes } from '../../i18n/entryTimes'
 import { InnerDateField } from './InnerDateField'
 
 interface SplitDialogProps {
@@ -22,7 +23,8 @@ export function SplitDialog({
     onConfirm,
     onDismiss,
 }: Readonly<SplitDialogProps>): ReactNode {
-    const { t, formatter } = useLocalization()
+    const localization = useLocalization()
+    const { t } = localization
     const [input, setInput] = useState(() => createWallTimeInput(suggestSplitTime(range)))
     const fieldProps = {
         label: t('entryForm.split.time'),
@@ -36,7 +38,7 @@ export function SplitDialog({
     return (
         <ConfirmDialog
             title={t('entryForm.split.title')}
-            message={`${formatter.formatTime(range.startAt)} – ${formatter.formatTime(range.endAt)}`}
+            message={describeEntryTimes(range, localization)}
             confirmLabel={t('entryForm.split.confirm')}
             isConfirmDisabled={splitAt === null || error !== null}
             onConfirm={() => {

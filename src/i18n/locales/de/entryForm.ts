@@ -18,8 +18,8 @@ export const entryForm: Translation<typeof english> = {
         repeated:
             'Am {{date}} ist es zweimal {{time}}, weil die Uhr zurückgestellt wird. Welche Zeit meinst du?',
         choice: '{{label}}: vor oder nach der Zeitumstellung',
-        first: '{{time}} davor',
-        second: '{{time}} danach',
+        first: '{{time}} vor der Umstellung',
+        second: '{{time}} nach der Umstellung',
     },
     note: {
         label: 'Notiz',
@@ -37,7 +37,7 @@ export const entryForm: Translation<typeof english> = {
         insert: 'Pause einfügen',
         insertDescription: 'Eine vergessene Pause abziehen',
         insertConfirm: 'Einfügen',
-        remaining: 'Nach {{breakDuration}} Pause bleiben {{duration}}.',
+        remaining: 'Es bleiben {{duration}} nach {{breakDuration}} Pause.',
         inserted: 'Pause eingefügt',
         errors: {
             outsideEntry: 'Die Pause muss zwischen Beginn und Ende des Eintrags liegen',
@@ -113,8 +113,7 @@ export const entryForm: Translation<typeof english> = {
     delete: {
         action: 'Eintrag löschen',
         title: 'Diesen Eintrag löschen?',
-        message:
-            '{{activity}} · {{date}} · {{start}}–{{end}}\n\nDas lässt sich nicht rückgängig machen.',
+        message: '{{activity}}\n{{times}}\n\nDas lässt sich nicht rückgängig machen.',
         done: 'Eintrag gelöscht',
         failed: 'Der Eintrag konnte nicht gelöscht werden. Versuch es noch einmal.',
     },

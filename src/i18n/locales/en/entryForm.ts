@@ -100,7 +100,7 @@ export const entryForm = {
         description: 'Make two entries out of this one',
         time: 'Split at',
         confirm: 'Split',
-        parts: 'Gives two entries of {{first}} and {{second}}.',
+        parts: 'The parts last {{first}} and {{second}}.',
         done: 'Split into two entries',
         outsideEntry: 'Pick a time between the entry’s start and end',
         inFuture: 'Pick a time that is not in the future',
@@ -108,7 +108,7 @@ export const entryForm = {
     delete: {
         action: 'Delete entry',
         title: 'Delete this entry?',
-        message: '{{activity}} · {{date}} · {{start}}–{{end}}\n\nThis can’t be undone.',
+        message: '{{activity}}\n{{times}}\n\nThis can’t be undone.',
         done: 'Entry deleted',
         failed: 'Couldn’t delete the entry. Try again.',
     },
