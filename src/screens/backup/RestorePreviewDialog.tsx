@@ -3,7 +3,6 @@ import type { RestorePreview } from '../../actions/restorePreview'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { Notice } from '../../components/Notice'
 import { useLocalization } from '../../context/localization'
-import { formatDateTime } from './backupText'
 import { SummaryComparison } from './SummaryComparison'
 
 interface RestorePreviewDialogProps {
@@ -17,8 +16,7 @@ export function RestorePreviewDialog({
     preview,
     ...dialogProps
 }: Readonly<RestorePreviewDialogProps>): ReactNode {
-    const localization = useLocalization()
-    const { t } = localization
+    const { t, formatter } = useLocalization()
     const { backup, backupSummary, currentSummary, newerEntryCount } = preview
 
     return (
@@ -26,7 +24,7 @@ export function RestorePreviewDialog({
             {...dialogProps}
             isDestructive
             message={t('backup.preview.message', {
-                time: formatDateTime(localization, backup.createdAt),
+                time: formatter.formatDateTime(backup.createdAt),
             })}
             confirmLabel={t('backup.preview.confirm')}
         >

@@ -13,7 +13,7 @@ import { useLocalization } from '../../context/localization'
 import type { Backup } from '../../formats/backup'
 import { useAppStore } from '../../store/appStore'
 import type { RunProgressAction } from '../../store/useProgressAction'
-import { describeRefusal, formatDateTime } from './backupText'
+import { describeRefusal } from './backupText'
 import { RestorePreviewDialog } from './RestorePreviewDialog'
 
 type RestoreSource = 'file' | 'replacedData'
@@ -30,7 +30,7 @@ export function RestoreSection({
     runProgressAction,
 }: Readonly<RestoreSectionProps>): ReactNode {
     const localization = useLocalization()
-    const { t } = localization
+    const { t, formatter } = localization
     const showToast = useAppStore((state) => state.showToast)
     const [dialog, setDialog] = useState<(RestorePreviewResult & { source: RestoreSource }) | null>(
         null,
@@ -77,7 +77,7 @@ export function RestoreSection({
                     title={t('backup.restore.undo')}
                     description={t('backup.restore.undoDescription', {
                         count: lastRestore.replacedEntryCount,
-                        time: formatDateTime(localization, lastRestore.restoredAt),
+                        time: formatter.formatDateTime(lastRestore.restoredAt),
                     })}
                     onPress={() => void showPreview('replacedData')}
                 />

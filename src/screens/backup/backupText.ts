@@ -25,8 +25,3 @@ export function describeRefusal({ t }: Localization, refusal: RestoreRefusal): s
     const path = [t(`backup.path.${section}`), item, field].filter((part) => part !== null)
     return t(`backup.refusal.${refusal.cause}`, { path: path.join(', ') })
 }
-
-/** `Jun 10, 2026, 15:00` */
-export function formatDateTime({ formatter }: Localization, instantMs: number): string {
-    return `${formatter.formatDate(getLocalDate(instantMs), 'date')}, ${formatter.formatTime(instantMs)}`
-}
