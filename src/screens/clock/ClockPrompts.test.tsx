@@ -1,11 +1,13 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native'
-import { buildEntry } from '../../../test/builders'
+import { buildEntry, buildReminder } from '../../../test/builders'
 import { listAllEntries } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
+import { createPermittedContext } from '../../../test/notifications'
 import { pressButton } from '../../../test/pressButton'
-import { flushEffects, renderApp, type TestApp } from '../../../test/renderApp'
+import { flushEffects, launchApp, renderApp, type TestApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
 import { getItem } from '../../domain/array'
+import type { ReminderKind, TimeEntry } from '../../domain/types'
 
 /** The screen behind a dialog has buttons with the same names. */
 function getDialogButton(name: string) {
@@ -150,5 +152,55 @@ describe('clocking at an earlier time', () => {
         await confirmDialog(app, 'Clock out')
 
         expect(screen.getByText('The end can’t be in the future')).toBeOnTheScreen()
+    })
+})
+
+describe('the question after a tap on a reminder', () => {
+    async function tapReminder(kind: ReminderKind, entries: TimeEntry[]) {
+        const reminder = buildReminder({ id: 'due', kind, hour: 15, minute: 1, weekdays: [3] })
+        const app = await launchApp(
+            await createPermittedContext({ reminders: [reminder], entries }),
+        )
+        app.services.nowMs = parseTime('2026-06-10 15:01')
+        await act(() => {
+            app.services.scheduler.deliverDue()
+            app.services.scheduler.tap('due.3')
+        })
+        await flushEffects()
+        return app
+    }
+
+    it.each([
+        ['clockIn', 'Clock in', [], 'Clocked in to Work'],
+        [
+            'clockIn',
+            'Resume',
+            [
+                buildEntry({
+                    start: '2026-06-10 09:00',
+                    end: '2026-06-10 14:30',
+                    endReason: 'break',
+                }),
+            ],
+            'Resumed Work',
+        ],
+        [
+            'clockOut',
+            'Clock out',
+            [buildEntry({ start: '2026-06-10 09:00', end: null })],
+            'Clocked out after 6:01',
+        ],
+    ] as const)('for %s acts on "%s"', async (kind, label, entries, message) => {
+        const app = await tapReminder(kind, [...entries])
+
+        await confirmDialog(app, label)
+
+        expect(screen.getByRole('alert')).toHaveTextContent(message)
+    })
+
+    it('asks for the end instead when the entry has just passed 16 hours', async () => {
+        await tapReminder('clockOut', [buildEntry({ start: '2026-06-09 23:00', end: null })])
+
+        expect(queryHeading('When did you finish?')).toBeOnTheScreen()
     })
 })

@@ -74,7 +74,8 @@ export const clock: Translation<typeof english> = {
     warning: {
         overlong: 'Der Eintrag dauerte {{duration}}. Ausstempeln vergessen?',
         correctEnd: 'Ende ändern',
-        clockSetBack: 'Die Uhr deines Handys wurde zurückgestellt, daher dauert der Eintrag 0:00.',
+        clockSetBack:
+            'Die Uhr deines Telefons wurde zurückgestellt, daher dauert der Eintrag 0:00.',
     },
     refused: {
         alreadyClockedIn: 'Du bist schon eingestempelt',
