@@ -2,10 +2,10 @@ import { buildEntry } from '../../test/builders'
 import { chooseFile } from '../support/chooseFile'
 import { test } from '../support/fixtures'
 
-const MIXED_FILE = `Date,Project,Client,Start,End,Break,Note
+const buildMixedFile = (activityName: string) => `Date,Project,Client,Start,End,Break,Note
 2026-06-01,Studio,Bakery,09:00,17:00,30,Lighting
 2026-06-02,Café Müller,Bakery,09:00,12:30,,Menu
-2026-06-03,Work,,09:00,11:00,,
+2026-06-03,${activityName},,09:00,11:00,,
 2026-06-03,Studio,,10:30,12:00,,
 2026-06-04,Studio,,9:00,5:00,,
 2026-06-31,Studio,,09:00,10:00,,
@@ -15,6 +15,7 @@ Total,,,,,,
 `
 
 test('import', async ({ page, preview, t, capture }) => {
+    const workName = t('common.defaultActivityName')
     await preview.open('/import', {
         entries: [buildEntry({ start: '2026-06-03 09:00', end: '2026-06-03 11:00' })],
     })
@@ -31,7 +32,7 @@ test('import', async ({ page, preview, t, capture }) => {
     await page.getByText(t('csvImport.dateOrder.title')).waitFor()
     await capture('date-order')
 
-    await chooseAnotherFile(MIXED_FILE)
+    await chooseAnotherFile(buildMixedFile(workName))
     await page.getByText(t('csvImport.preview.newActivities')).waitFor()
     await capture('preview')
     await page.getByText(t('csvImport.preview.newActivities')).hover()
@@ -44,12 +45,12 @@ test('import', async ({ page, preview, t, capture }) => {
     await page.getByText(t('csvImport.result.title', fiveEntries)).waitFor()
     await capture('result')
 
-    await chooseAnotherFile('Date,Activity,Start,End\n2026-06-03,Work,09:00,11:00')
+    await chooseAnotherFile(`Date,Activity,Start,End\n2026-06-03,${workName},09:00,11:00`)
     await page.getByText(t('csvImport.preview.nothingNew')).waitFor()
     await capture('nothing-new')
 
     await preview.setDevice({ databaseFault: 'blockReads' })
-    await chooseAnotherFile(MIXED_FILE)
+    await chooseAnotherFile(buildMixedFile(workName))
     await page.getByRole('dialog', { name: t('csvImport.reading') }).waitFor()
     await capture('progress')
 })

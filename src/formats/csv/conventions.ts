@@ -1,6 +1,7 @@
 import { HOUR_MS } from '../../domain/duration'
 import type { Columns } from './columns'
 import { FileError } from './problems'
+import type { Timestamp } from './timestamp'
 import type { DateOrder, WrittenDate } from './writtenDate'
 import { parsePlainNumber } from './writtenDuration'
 import type { WrittenRow } from './writtenRow'
@@ -10,6 +11,8 @@ export interface Conventions {
     dateOrder: DateOrder
     /** If one time is 8.75, then 8.50 may be half past eight. */
     hasDecimalTimes: boolean
+    /** Whether some time, such as 17:00, shows that 1:00 is not in the afternoon. */
+    has24HourTimes: boolean
     /** The unit of a plain number in the duration column. Null if some are too large for hours. */
     durationUnitMs: number | null
     /** Likewise for the break column. */
@@ -73,6 +76,18 @@ function inferDateOrder(openDates: readonly OpenDate[]): DateOrder {
     throw new FileError({ line: example.line, code: 'ambiguousDateOrder', value: example.value })
 }
 
+/** True for 8.75, which is no time of day, and for times that only ever end in quarters: 8.25, 16.50. */
+function hasDecimalTimes(timeCells: readonly Timestamp[]): boolean {
+    const minutes = timeCells
+        .filter(({ text }) => DECIMAL_NUMBER.test(text))
+        .map(({ time }) => time?.minute)
+        .filter((minute) => minute !== 0)
+    return (
+        minutes.includes(undefined) ||
+        (minutes.length > 0 && minutes.every((minute) => minute === 25 || minute === 50))
+    )
+}
+
 function hasNumberAbove(limit: number, texts: readonly string[]): boolean {
     return texts.some((text) => (parsePlainNumber(text) ?? 0) > limit)
 }
@@ -86,14 +101,14 @@ export function inferConventions(
     const openDates = listOpenDates(rows)
     refuseYearFirstDates(openDates)
 
+    const timeCells = rows.flatMap((row) => [row.start, row.end])
     const rowsWithStart = rows.filter((row) => row.start.time !== null)
     const durationTexts = rowsWithStart.map((row) => row.duration)
     const breakTexts = rowsWithStart.map((row) => row.break)
     return {
         dateOrder: dateOrder ?? inferDateOrder(openDates),
-        hasDecimalTimes: rows.some(({ start, end }) =>
-            [start, end].some(({ text, time }) => time === null && DECIMAL_NUMBER.test(text)),
-        ),
+        hasDecimalTimes: hasDecimalTimes(timeCells),
+        has24HourTimes: timeCells.some(({ time }) => time?.hourCycle === 'h23'),
         durationUnitMs:
             columns.duration?.unitMs ??
             (hasNumberAbove(MAX_DURATION_HOURS, durationTexts) ? null : HOUR_MS),

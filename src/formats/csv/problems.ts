@@ -43,7 +43,12 @@ export type RowErrorCode =
 
 /** The row was understood, but the result differs from the file in a way that the user should know. */
 export type WarningCode =
-    'totalsRow' | 'nameShortened' | 'noteShortened' | 'breakCentered' | 'durationRounded'
+    | 'totalsRow'
+    | 'nameShortened'
+    | 'noteShortened'
+    | 'breakCentered'
+    | 'durationRounded'
+    | 'morningAssumed'
 
 /** Ends the reading of one row. */
 export class RowError extends Error {

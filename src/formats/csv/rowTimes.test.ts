@@ -19,6 +19,8 @@ describe('a time', () => {
         ['09:30:15', '09:30:15'],
         ['09:30:15.250', '09:30:15.250'],
         ['9:30:15\u202fPM', '21:30:15'],
+        ['12:00 vorm.', '00:00'],
+        ['2026-04-14 10:00 nachm.', '22:00'],
         ['9pm', '21:00'],
         ['12:00 a.m.', '00:00'],
         ['12:30 PM', '12:30'],
@@ -42,6 +44,25 @@ describe('a time', () => {
             ])
         },
     )
+
+    it('does not read 8.25 as 8:25 in a file that has only quarters', () => {
+        expect(parseRow('8.25', '16.50').errors).toEqual([
+            { line: 2, code: 'decimalTime', value: '8.25' },
+        ])
+    })
+
+    it.each([
+        ['12:00', [{ line: 3, code: 'morningAssumed', value: '1:00' }]],
+        ['13:00', []],
+    ])('of 1:00 in a file whose latest time is %s has the warnings %j', (latestTime, warnings) => {
+        const result = parseCsvLines([
+            'Date,Start,End',
+            `2026-04-14,9:00,${latestTime}`,
+            '2026-04-15,1:00,5:00',
+        ])
+
+        expect(result).toMatchObject({ rows: { length: 2 }, warnings })
+    })
 
     it('does not read 8.50 as 8:50 in a file that has 8.75', () => {
         const result = parseCsvLines([

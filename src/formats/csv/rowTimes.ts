@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/duration'
 import { addDays } from '../../domain/localDate'
 import type { LocalDate, TimeRange } from '../../domain/types'
+import { getTimeOfDay } from '../../domain/wallTime'
 import type { Conventions } from './conventions'
 import { listReadings, listReadingsFrom, readDate, readTime, type Reading } from './instants'
 import { RowError, type CsvProblem, type WarningCode } from './problems'
@@ -26,6 +27,7 @@ interface RowStart {
 }
 
 const HALF_DAY_MS = 12 * HOUR_MS
+const EARLIEST_USUAL_HOUR = 7
 
 /** Times without seconds and hours with two decimals can disagree by this much. */
 const PRECISION_TOLERANCE_MS = 2 * MINUTE_MS
@@ -144,6 +146,20 @@ function selectCandidate(
     return match
 }
 
+/** 1:00–5:00 is four hours either way, but in a sheet with no later time it may be the afternoon. */
+function isMorningAssumed(
+    { start }: WrittenRow,
+    startAt: number,
+    conventions: Conventions,
+): boolean {
+    return (
+        !conventions.has24HourTimes &&
+        start.date === null &&
+        start.time?.hourCycle === 'unknown' &&
+        getTimeOfDay(startAt).hour < EARLIEST_USUAL_HOUR
+    )
+}
+
 /** Throws a RowError unless the row's times have exactly one reading. */
 export function readRowTimes(row: WrittenRow, conventions: Conventions): RowTimes {
     if (row.start.text === '') throw new RowError('noStart', row.date.text)
@@ -175,6 +191,9 @@ export function readRowTimes(row: WrittenRow, conventions: Conventions): RowTime
         getDeviationMs(range, rowBreak, durationMs) > PRECISION_TOLERANCE_MS
     ) {
         warnings.push({ line: row.line, code: 'durationRounded', value: row.duration })
+    }
+    if (isMorningAssumed(row, startAt, conventions)) {
+        warnings.push({ line: row.line, code: 'morningAssumed', value: row.start.text })
     }
     return { ranges: splitAtBreak(range, rowBreak), warnings }
 }

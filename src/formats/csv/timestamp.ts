@@ -83,6 +83,9 @@ function normalizeText(text: string): string {
             .replace(/[\u200b-\u200f]/g, '')
             .replace(/[\u2010-\u2015\u2212]/g, '-')
             .replace(/\s+/g, ' ')
+            // A German LibreOffice writes these for AM and PM.
+            .replace('vorm.', 'am')
+            .replace('nachm.', 'pm')
     )
 }
 

@@ -34,9 +34,7 @@ describe('choosing a file', () => {
     it('says how to save a Windows-1252 file as UTF-8', async () => {
         await renderPickedFile(Uint8Array.of(0x43, 0x61, 0x66, 0xe9, 0x0a))
 
-        expect(
-            screen.getByText(/In Excel, choose Save As and the type “CSV UTF-8”/),
-        ).toBeOnTheScreen()
+        expect(screen.getByText('Save As, then the type “CSV UTF-8”')).toBeOnTheScreen()
     })
 
     it('refuses a file over 100 MB', async () => {
@@ -121,6 +119,16 @@ describe('the preview', () => {
         expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen()
         expect(screen.getByText('Line 3')).toBeOnTheScreen()
         expect(screen.getByText(reason)).toBeOnTheScreen()
+    })
+
+    it('announces skipped and adjusted rows above the list', async () => {
+        await renderPickedFile(
+            buildFile(`2026-06-02,${'n'.repeat(41)},09:00,10:00`, '2026-06-03,A', '2026-06-04,A'),
+        )
+
+        expect(
+            screen.getByText('2 rows will be skipped. 1 row needs a look. Details are below.'),
+        ).toBeOnTheScreen()
     })
 
     it('offers no import when every row is already there', async () => {

@@ -1,7 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import type { CsvImportResult } from '../../actions/csvImport'
-import { MAX_FILE_MEGABYTES } from '../../actions/pickTextFile'
 import { Button } from '../../components/Button'
 import { EmptyState } from '../../components/EmptyState'
 import { IconButton } from '../../components/IconButton'
@@ -11,20 +10,10 @@ import { useLocalization } from '../../context/localization'
 import { DateOrderQuestion } from './DateOrderQuestion'
 import { FindingList } from './FindingList'
 import { ImportIntro } from './ImportIntro'
-import { buildCountParameters, formatExcerpt } from './importText'
+import { buildCountParameters } from './importText'
 import { PreviewSummary } from './PreviewSummary'
+import { Refusal } from './Refusal'
 import { useCsvImport, type CsvImport } from './useCsvImport'
-
-function Refusal({ message }: Readonly<{ message: string }>): ReactNode {
-    const { t } = useLocalization()
-    return (
-        <EmptyState
-            icon="file-alert-outline"
-            title={t('csvImport.refusedTitle')}
-            message={message}
-        />
-    )
-}
 
 function ImportResult({ result }: Readonly<{ result: CsvImportResult }>): ReactNode {
     const { t, formatter } = useLocalization()
@@ -45,25 +34,8 @@ function StepContent({ step, chooseDateOrder }: Readonly<CsvImport>): ReactNode 
     switch (step.name) {
         case 'intro':
             return <ImportIntro />
-        case 'unreadable':
-            return (
-                <Refusal
-                    message={t(`csvImport.fileErrors.${step.code}`, {
-                        megabytes: MAX_FILE_MEGABYTES,
-                    })}
-                />
-            )
-        case 'refused': {
-            const { code, line, value } = step.error
-            return (
-                <Refusal
-                    message={t(`csvImport.fileErrors.${code}`, {
-                        line,
-                        value: formatExcerpt(value),
-                    })}
-                />
-            )
-        }
+        case 'refused':
+            return <Refusal cause={step.cause} />
         case 'dateOrder':
             return (
                 <DateOrderQuestion
@@ -127,7 +99,7 @@ function MainButton({ step, chooseFile, importRows }: Readonly<CsvImport>): Reac
 export function CsvImportScreen(): ReactNode {
     const { t } = useLocalization()
     const csvImport = useCsvImport()
-    const { step, runningAction, chooseFile } = csvImport
+    const { step, stepNumber, runningAction, chooseFile } = csvImport
     const isPreview = step.name === 'preview'
     const isResult = step.name === 'result'
     const hasList = isPreview || (isResult && step.result.skippedRows.length > 0)
@@ -149,7 +121,7 @@ export function CsvImportScreen(): ReactNode {
             }
             footer={<MainButton {...csvImport} />}
         >
-            <StepContent {...csvImport} />
+            <StepContent key={stepNumber} {...csvImport} />
             {runningAction && <ProgressDialog {...runningAction} />}
         </Screen>
     )

@@ -67,6 +67,22 @@ function Totals({ fileName, preview }: Readonly<PreviewSummaryProps>): ReactNode
     )
 }
 
+function FindingsNotice({ preview }: Readonly<{ preview: CsvImportPreview }>): ReactNode {
+    const { t, formatter } = useLocalization()
+    const adjustments = preview.warnings.filter((warning) => warning.code !== 'totalsRow')
+    const counts = [
+        { key: 'skipped', count: preview.errors.length + preview.skippedRows.length },
+        { key: 'adjusted', count: new Set(adjustments.map((warning) => warning.line)).size },
+    ] as const
+    const sentences = counts
+        .filter(({ count }) => count > 0)
+        .map(({ key, count }) =>
+            t(`csvImport.preview.${key}`, buildCountParameters(formatter, count)),
+        )
+    if (sentences.length === 0) return null
+    return <Notice message={[...sentences, t('csvImport.preview.seeBelow')].join(' ')} />
+}
+
 function NewActivities({
     activities,
 }: Readonly<{ activities: readonly NewActivity[] }>): ReactNode {
@@ -100,20 +116,12 @@ function NewActivities({
 }
 
 export function PreviewSummary({ fileName, preview }: Readonly<PreviewSummaryProps>): ReactNode {
-    const { t, formatter } = useLocalization()
+    const { t } = useLocalization()
     const { newActivities, hasUnnamedRows, ignoredColumnTitles } = preview
-    const skippedCount = preview.errors.length + preview.skippedRows.length
     return (
         <View style={styles.summary}>
             <Totals fileName={fileName} preview={preview} />
-            {skippedCount > 0 && (
-                <Notice
-                    message={t(
-                        'csvImport.preview.skipped',
-                        buildCountParameters(formatter, skippedCount),
-                    )}
-                />
-            )}
+            <FindingsNotice preview={preview} />
             {newActivities.length > 0 && <NewActivities activities={newActivities} />}
             {hasUnnamedRows && (
                 <Caption>

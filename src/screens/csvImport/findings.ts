@@ -1,7 +1,7 @@
 import type { CsvImportPreview } from '../../actions/csvImportPreview'
 import type { SkippedRow } from '../../domain/importPlan'
 import type { Localization } from '../../i18n/localization'
-import { formatDateAndTime, formatExcerpt } from './importText'
+import { formatExcerpt } from './importText'
 
 export type Findings = Pick<CsvImportPreview, 'errors' | 'warnings' | 'skippedRows'>
 
@@ -46,7 +46,7 @@ function describeSkipReason({ t, formatter }: Localization, skippedRow: SkippedR
     switch (skippedRow.code) {
         case 'overlapsEntry':
             return t('csvImport.skipReasons.overlapsEntry', {
-                otherStart: formatDateAndTime(formatter, skippedRow.otherStartAt),
+                otherStart: formatter.formatDateTime(skippedRow.otherStartAt),
             })
         case 'overlapsRow':
         case 'repeatsRow':
@@ -68,7 +68,7 @@ export function describeFinding(
         const reason = describeSkipReason(localization, finding.skippedRow)
         return {
             title: t('csvImport.line', { line }),
-            description: `${activityName} · ${formatDateAndTime(formatter, startAt)}\n${reason}`,
+            description: `${activityName} · ${formatter.formatDateTime(startAt)}\n${reason}`,
         }
     }
     const value = formatExcerpt(finding.problem.value)

@@ -1,4 +1,3 @@
-import { getLocalDate } from '../../domain/localDate'
 import { shortenText } from '../../formats/csv/rowText'
 import type { Formatter } from '../../i18n/formatter'
 
@@ -18,8 +17,4 @@ export function buildCountParameters(
     count: number,
 ): { count: number; formattedCount: string } {
     return { count, formattedCount: formatter.formatNumber(count) }
-}
-
-export function formatDateAndTime(formatter: Formatter, instantMs: number): string {
-    return `${formatter.formatDate(getLocalDate(instantMs), 'date')}, ${formatter.formatTime(instantMs)}`
 }

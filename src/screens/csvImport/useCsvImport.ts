@@ -13,16 +13,20 @@ interface CsvFile {
     text: string
 }
 
+export type RefusalCause =
+    { code: 'tooLarge' | 'notUtf8' } | CsvProblem<Exclude<FileErrorCode, 'ambiguousDateOrder'>>
+
 type ImportStep =
     | { name: 'intro' }
-    | { name: 'unreadable'; code: 'tooLarge' | 'notUtf8' }
-    | { name: 'refused'; error: CsvProblem<Exclude<FileErrorCode, 'ambiguousDateOrder'>> }
+    | { name: 'refused'; cause: RefusalCause }
     | { name: 'dateOrder'; file: CsvFile; example: CsvProblem<FileErrorCode> }
     | { name: 'preview'; fileName: string | null; preview: CsvImportPreview }
     | { name: 'result'; result: CsvImportResult }
 
 export interface CsvImport extends Pick<ReturnType<typeof useProgressAction>, 'runningAction'> {
     step: ImportStep
+    /** Differs between two previews, so that the second starts scrolled to the top. */
+    stepNumber: number
     chooseFile: () => void
     chooseDateOrder: (file: CsvFile, dateOrder: DateOrder) => void
     importRows: (preview: CsvImportPreview) => void
@@ -43,7 +47,7 @@ async function previewFile(
     const { code, line, value } = result.error
     return code === 'ambiguousDateOrder'
         ? { name: 'dateOrder', file, example: result.error }
-        : { name: 'refused', error: { code, line, value } }
+        : { name: 'refused', cause: { code, line, value } }
 }
 
 async function pickAndPreviewFile(
@@ -52,7 +56,7 @@ async function pickAndPreviewFile(
 ): Promise<ImportStep | null> {
     const file = await pickTextFile(context)
     if (file.status === 'canceled') return null
-    if (file.status !== 'picked') return { name: 'unreadable', code: file.status }
+    if (file.status !== 'picked') return { name: 'refused', cause: { code: file.status } }
     return previewFile(context, file, onProgress)
 }
 
@@ -61,6 +65,7 @@ export function useCsvImport(): CsvImport {
     const { t } = useLocalization()
     const { runningAction, runProgressAction } = useProgressAction()
     const [step, setStep] = useState<ImportStep>({ name: 'intro' })
+    const [stepNumber, setStepNumber] = useState(0)
 
     async function advanceStep(
         title: string,
@@ -68,11 +73,14 @@ export function useCsvImport(): CsvImport {
         loadStep: (context: ActionContext, onProgress: OnProgress) => Promise<ImportStep | null>,
     ): Promise<void> {
         const { result } = await runProgressAction(title, loadStep, failureMessage)
-        if (result) setStep(result)
+        if (!result) return
+        setStep(result)
+        setStepNumber((number) => number + 1)
     }
 
     return {
         step,
+        stepNumber,
         runningAction,
         chooseFile: () =>
             void advanceStep(t('csvImport.reading'), t('csvImport.readFailed'), pickAndPreviewFile),

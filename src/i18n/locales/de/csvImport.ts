@@ -2,7 +2,7 @@ import type { csvImport as english } from '../en/csvImport'
 import type { Translation } from '../translation'
 
 export const csvImport: Translation<typeof english> = {
-    title: 'Aus CSV importieren',
+    title: 'CSV-Import',
     defaultActivityName: 'Importiert',
     intro: {
         title: 'Nimm deine Stunden mit',
@@ -33,7 +33,7 @@ export const csvImport: Translation<typeof english> = {
         tooLarge:
             'Sie ist größer als {{megabytes}} MB. Exportiere kürzere Zeiträume und importiere die Dateien nacheinander.',
         notUtf8:
-            'Sie ist kein UTF-8-Text. Wähle in Excel „Speichern unter“ und den Typ „CSV UTF-8“. Speichere in LibreOffice als Text CSV mit dem Zeichensatz „Unicode (UTF-8)“. In Google Tabellen geht es über Datei > Herunterladen > CSV.',
+            'Sie ist kein UTF-8-Text, Umlaute könnten verfälscht werden. Speichere sie neu als UTF-8.',
         emptyFile: 'Sie ist leer.',
         noHeader:
             'Ihr fehlt eine Zeile mit Spaltennamen wie Datum, Beginn und Ende. Zeile {{line}} lautet „{{value}}“. Ergänze die Namen über dem ersten Eintrag.',
@@ -49,6 +49,15 @@ export const csvImport: Translation<typeof english> = {
         ambiguousYear:
             '„{{value}}“ in Zeile {{line}} könnte mit dem Jahr oder mit dem Tag beginnen. Speichere das Datum mit vierstelligem Jahr.',
     },
+    utf8: {
+        title: 'So speicherst du als UTF-8',
+        excel: 'Excel',
+        excelHint: 'Speichern unter, dann der Typ „CSV UTF-8“',
+        libreOffice: 'LibreOffice',
+        libreOfficeHint: 'Speichern unter, „Text CSV“, dann der Zeichensatz „Unicode (UTF-8)“',
+        googleSheets: 'Google Tabellen',
+        googleSheetsHint: 'Datei, Herunterladen, dann CSV',
+    },
     dateOrder: {
         title: 'Tag oder Monat zuerst?',
         message:
@@ -60,8 +69,11 @@ export const csvImport: Translation<typeof english> = {
         hoursIn_one: 'Stunden in {{formattedCount}} Eintrag',
         hoursIn_other: 'Stunden in {{formattedCount}} Einträgen',
         nothingNew: 'Nichts Neues zu importieren',
-        skipped_one: '{{formattedCount}} Zeile wird übersprungen. Sie steht unten.',
-        skipped_other: '{{formattedCount}} Zeilen werden übersprungen. Sie stehen unten.',
+        skipped_one: '{{formattedCount}} Zeile wird übersprungen.',
+        skipped_other: '{{formattedCount}} Zeilen werden übersprungen.',
+        adjusted_one: '{{formattedCount}} Zeile solltest du prüfen.',
+        adjusted_other: '{{formattedCount}} Zeilen solltest du prüfen.',
+        seeBelow: 'Details stehen unten.',
         newActivities: 'Neue Tätigkeiten',
         moreActivities: 'und {{formattedCount}} weitere',
         unnamedRows: 'Zeilen ohne Tätigkeit kommen zu „{{name}}“.',
@@ -117,6 +129,8 @@ export const csvImport: Translation<typeof english> = {
         startInFuture: 'Sie beginnt in der Zukunft.',
     },
     warnings: {
+        morningAssumed:
+            '{{value}} wird als Uhrzeit am Morgen gelesen. Ist der Nachmittag gemeint, schreibe sie im 24-Stunden-Format.',
         totalsRow: 'Das ist eine Summenzeile und kein Eintrag.',
         nameShortened: 'Der Name der Tätigkeit ist zu lang und wird gekürzt: {{value}}',
         noteShortened: 'Die Notiz ist zu lang und wird am Ende gekürzt: {{value}}',

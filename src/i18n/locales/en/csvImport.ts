@@ -28,8 +28,7 @@ export const csvImport = {
     fileErrors: {
         tooLarge:
             'It is larger than {{megabytes}} MB. Export a shorter date range, and import the files one after another.',
-        notUtf8:
-            'It isn’t UTF-8 text. In Excel, choose Save As and the type “CSV UTF-8”. In LibreOffice, save as Text CSV with the character set “Unicode (UTF-8)”. Google Sheets does it with File > Download > CSV.',
+        notUtf8: 'It isn’t UTF-8 text, so its accents could be garbled. Save it again as UTF-8.',
         emptyFile: 'It is empty.',
         noHeader:
             'It has no row of column names such as Date, Start and End. Line {{line}} reads “{{value}}”. Add the names above the first entry.',
@@ -45,6 +44,15 @@ export const csvImport = {
         ambiguousYear:
             '“{{value}}” in line {{line}} could start with the year or with the day. Save the dates with four-digit years.',
     },
+    utf8: {
+        title: 'How to save as UTF-8',
+        excel: 'Excel',
+        excelHint: 'Save As, then the type “CSV UTF-8”',
+        libreOffice: 'LibreOffice',
+        libreOfficeHint: 'Save As, “Text CSV”, then the character set “Unicode (UTF-8)”',
+        googleSheets: 'Google Sheets',
+        googleSheetsHint: 'File, Download, then CSV',
+    },
     dateOrder: {
         title: 'Day or month first?',
         message:
@@ -56,8 +64,11 @@ export const csvImport = {
         hoursIn_one: 'hours in {{formattedCount}} entry',
         hoursIn_other: 'hours in {{formattedCount}} entries',
         nothingNew: 'Nothing new to import',
-        skipped_one: '{{formattedCount}} row will be skipped. It is listed below.',
-        skipped_other: '{{formattedCount}} rows will be skipped. They are listed below.',
+        skipped_one: '{{formattedCount}} row will be skipped.',
+        skipped_other: '{{formattedCount}} rows will be skipped.',
+        adjusted_one: '{{formattedCount}} row needs a look.',
+        adjusted_other: '{{formattedCount}} rows need a look.',
+        seeBelow: 'Details are below.',
         newActivities: 'New activities',
         moreActivities: 'and {{formattedCount}} more',
         unnamedRows: 'Rows without an activity go into “{{name}}”.',
@@ -110,6 +121,7 @@ export const csvImport = {
         startInFuture: 'It starts in the future.',
     },
     warnings: {
+        morningAssumed: '{{value}} is read as AM. If it is in the afternoon, add PM in the file.',
         totalsRow: 'This is a totals row, not an entry.',
         nameShortened: 'The activity name is too long and will be shortened: {{value}}',
         noteShortened: 'The note is too long and will lose its end: {{value}}',
