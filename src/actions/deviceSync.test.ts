@@ -94,6 +94,16 @@ describe('launch reconciliation', () => {
         expect(listScheduleChanges(context)).toEqual([])
     })
 
+    it('leaves a delivered reminder in the tray', async () => {
+        const { context, scheduler } = await startSyncedContext({ reminders: [LUNCH] })
+        context.services.nowMs = parseTime('2026-06-14 12:00')
+        scheduler.deliverDue()
+
+        await relaunch(context)
+
+        expect(scheduler.presented).toMatchObject([{ id: 'lunch.0' }])
+    })
+
     it('schedules only the missing trigger', async () => {
         const { context, scheduler } = await startSyncedContext({ reminders: [LUNCH] })
         scheduler.scheduled.pop()
@@ -104,13 +114,11 @@ describe('launch reconciliation', () => {
     })
 
     it('cancels only the trigger that has no reminder', async () => {
-        const { context, scheduler, stopSync } = await startSyncedContext({
+        const { context, stopSync } = await startSyncedContext({
             reminders: [LUNCH, MORNING],
         })
         stopSync()
         await context.repository.runTransaction(({ reminders }) => reminders.delete('morning'))
-        await waitForSync()
-        expect(scheduler.calls).toEqual([])
 
         await relaunch(context)
 
@@ -170,6 +178,17 @@ describe('changes that do not matter', () => {
         await context.repository.runTransaction(({ entries }) =>
             entries.update(entry.id, { note: 'Draft', updatedAt: 1 }),
         )
+        await waitForSync()
+
+        expect(scheduler.calls).toEqual([])
+    })
+
+    it('makes no device call after it is stopped', async () => {
+        const { context, scheduler, stopSync } = await startSyncedContext({ reminders: [LUNCH] })
+        stopSync()
+
+        await setReminderEnabled(context, { id: 'lunch', enabled: false })
+        context.services.lifecycle.emit('foreground')
         await waitForSync()
 
         expect(scheduler.calls).toEqual([])

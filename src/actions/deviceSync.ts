@@ -9,7 +9,7 @@ import {
     SNOOZES_KEY,
 } from './alertState'
 import type { ActionContext } from './context'
-import { loadNotificationPlan, STATUS_NOTIFICATION_ID } from './notificationPlan'
+import { loadNotificationPlan, STATUS_NOTIFICATION_ID, type TriggerGroup } from './notificationPlan'
 import { syncTriggers, type TriggerSyncResult } from './triggerSync'
 
 interface SyncState {
@@ -75,18 +75,27 @@ function storeSyncResult(
     })
 }
 
-async function syncStatusNotification(
+/** Dismisses the delivered reminders that `groups` no longer has, and shows `status` or removes it. */
+async function syncPresentedNotifications(
     { repository, services: { scheduler } }: ActionContext,
-    request: NotificationRequest | null,
+    groups: readonly TriggerGroup[],
+    status: NotificationRequest | null,
 ): Promise<void> {
-    if (request === null) return scheduler.dismiss(STATUS_NOTIFICATION_ID)
+    const presented = await scheduler.listPresented()
+    const plannedIds = groups.flatMap(({ requests }) => requests.map(({ id }) => id))
+    for (const { id, signature } of presented) {
+        const isReminder = signature !== null && id !== STATUS_NOTIFICATION_ID
+        if (isReminder && !plannedIds.includes(id)) await scheduler.dismiss(id)
+    }
+
+    // Dismissed even if it is not listed, because the list lags behind `schedule`.
+    if (status === null) return scheduler.dismiss(STATUS_NOTIFICATION_ID)
 
     // It is presented anew after a response, or a second press of its button would be a duplicate.
     const handledResponses = await repository.deviceState.get(HANDLED_RESPONSES_KEY)
-    const signature = JSON.stringify([request, handledResponses.at(-1)])
-    const presented = await scheduler.listPresented()
+    const signature = JSON.stringify([status, handledResponses.at(-1)])
     if (!presented.some((notification) => notification.signature === signature)) {
-        await scheduler.schedule(request, signature)
+        await scheduler.schedule(status, signature)
     }
 }
 
@@ -109,7 +118,7 @@ function runSync(context: ActionContext, mode: SyncMode): Promise<boolean> {
         const isPermitted = permissions.notifications === 'granted'
         const { timeZone } = services.locale.getLocale()
         const result = await syncTriggers(services, plan.groups, { permissions, timeZone })
-        await syncStatusNotification(context, isPermitted ? plan.status : null)
+        await syncPresentedNotifications(context, plan.groups, isPermitted ? plan.status : null)
         // iOS can refuse to schedule without permission, which the permission banner already explains.
         return storeSyncResult(context, isPermitted ? result : { ...result, failedGroupIds: [] })
     })

@@ -145,6 +145,7 @@ describe('status notification', () => {
             'configure',
             'getPermissions',
             'listScheduled',
+            'listPresented',
             'dismiss status',
         ])
     })
@@ -266,5 +267,19 @@ describe('reminder after time on a break', () => {
 
         expect(listScheduleChanges(context)).toContain('cancel break')
         expect(listScheduledIds(context)).toEqual([])
+    })
+
+    it('is dismissed when the user resumes after its delivery', async () => {
+        const { context, scheduler } = await startSyncedContext({
+            settings,
+            entries: [buildBreakEntry()],
+        })
+        context.services.nowMs = parseTime('2026-06-10 15:20')
+        scheduler.deliverDue()
+
+        await runCommandAt(context, '2026-06-10 15:25', { kind: 'resume' })
+        await waitForSync()
+
+        expect(scheduler.calls).toContain('dismiss break')
     })
 })

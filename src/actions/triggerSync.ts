@@ -23,7 +23,7 @@ async function cancelStaleTriggers(
 ): Promise<Set<string>> {
     const scheduledIds = new Set<string>()
     for (const { id, signature } of await scheduler.listScheduled()) {
-        if (signatureById.get(id) === signature) scheduledIds.add(id)
+        if (signature !== null && signature === signatureById.get(id)) scheduledIds.add(id)
         else await scheduler.cancel(id)
     }
     return scheduledIds

@@ -10,11 +10,10 @@ const styles = {
         overflowY: 'auto',
         padding: 4,
         background: '#202124',
-        font: '14px system-ui, sans-serif',
+        font: '13px system-ui, sans-serif',
     },
     notification: {
         display: 'flex',
-        flexWrap: 'wrap',
         alignItems: 'center',
         margin: 4,
         borderRadius: 16,
@@ -22,14 +21,14 @@ const styles = {
     },
     button: {
         minHeight: 48,
-        padding: '4px 12px',
+        padding: '4px 10px',
         border: 0,
         background: 'none',
         color: '#AECBFA',
         font: 'inherit',
         cursor: 'pointer',
     },
-    content: { flex: '1 1 140px', color: '#FFFFFF', textAlign: 'left' },
+    content: { flex: 1, color: '#FFFFFF', textAlign: 'left' },
 } satisfies Record<string, CSSProperties>
 
 function TrayNotification({

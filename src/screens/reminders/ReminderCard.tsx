@@ -83,7 +83,7 @@ export function ReminderCard({
                         <Text
                             variant="displaySmall"
                             maxFontSizeMultiplier={1.3}
-                            style={[TABULAR_DIGITS, { color: enabled ? color : colors.outline }]}
+                            style={[TABULAR_DIGITS, { color }]}
                         >
                             {time}
                         </Text>

@@ -109,7 +109,7 @@ describe('permission banner', () => {
         await pressControl(app, 'button', 'Open settings')
 
         expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen()
-        expect(app.services.links.settingsOpenCount).toBe(1)
+        expect(app.services.links.systemSettingsOpenCount).toBe(1)
     })
 
     it('clears on return from the system settings', async () => {

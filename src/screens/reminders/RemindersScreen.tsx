@@ -55,7 +55,7 @@ export function RemindersScreen(): ReactNode {
 
     return (
         <Screen
-            title={t('common.tabs.reminders')}
+            title={t('reminders.title')}
             fab={
                 <Fab
                     label={t('reminders.add')}

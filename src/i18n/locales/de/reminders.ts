@@ -2,12 +2,13 @@ import type { reminders as english } from '../en/reminders'
 import type { Translation } from '../translation'
 
 export const reminders: Translation<typeof english> = {
+    title: 'Erinnerungen',
     add: 'Erinnerung hinzufügen',
     empty: {
         title: 'Noch keine Erinnerungen',
-        message: 'Lass dich per Mitteilung oder Wecker ans Ein- und Ausstempeln erinnern.',
+        message: 'Lass dich per Mitteilung oder Alarm ans Ein- und Ausstempeln erinnern.',
     },
-    delivery: { alarm: 'Wecker', notification: 'Mitteilung' },
+    delivery: { alarm: 'Alarm', notification: 'Mitteilung' },
     toggle: '{{label}} um {{time}}',
     editHint: 'Öffnet die Erinnerung zum Bearbeiten',
     next: {
@@ -18,7 +19,7 @@ export const reminders: Translation<typeof english> = {
     },
     notScheduled: 'Dein Handy hat diese Erinnerung nicht angenommen. Sie wird nicht ausgelöst.',
     syncFailed:
-        'Eine Erinnerung oder Mitteilung ließ sich nicht einrichten. Sieh unter „Erinnerungen“ nach.',
+        'Eine Erinnerung oder Mitteilung ließ sich nicht einrichten. Prüfe deine Erinnerungen.',
     limitExceeded:
         'Dein Handy speichert {{maxCount}} anstehende Mitteilungen, nötig wären {{requiredCount}}. Jeder Tag einer Erinnerung zählt einzeln. Entferne Tage oder schalte eine Erinnerung aus.',
     permission: {
@@ -27,7 +28,7 @@ export const reminders: Translation<typeof english> = {
             'Hourmark braucht deine Erlaubnis, um Erinnerungen und deinen Stempelstatus zu zeigen.',
         allow: 'Mitteilungen erlauben',
         inexact: 'Erinnerungen können sich verspäten, bis du „Wecker und Erinnerungen“ erlaubst.',
-        allowExact: 'Genaue Wecker erlauben',
+        allowExact: 'Genaue Alarme erlauben',
         failed: 'Die Berechtigung ließ sich nicht anfragen. Ändere sie in den Einstellungen deines Handys.',
     },
     editor: {
@@ -53,11 +54,11 @@ export const reminders: Translation<typeof english> = {
         deleteTitle: 'Diese Erinnerung löschen?',
         deleteMessage: 'Sie wird nicht mehr ausgelöst. Das lässt sich nicht rückgängig machen.',
         notFoundTitle: 'Diese Erinnerung gibt es nicht mehr',
-        notFoundMessage: 'Sie wurde gelöscht. Unter „Erinnerungen“ kannst du eine neue anlegen.',
+        notFoundMessage: 'Sie wurde gelöscht. Du kannst eine neue anlegen.',
     },
     alerts: {
         title: 'Stempelhinweise',
-        summary: 'Statusmitteilung, lange Schichten und Pausen',
+        summary: 'Status, lange Schichten und Pausen',
         statusSection: 'Während du eingestempelt bist',
         status: 'Statusmitteilung',
         statusHint: 'Lautlos, mit Tasten für Ausstempeln und Pause',
@@ -71,7 +72,7 @@ export const reminders: Translation<typeof english> = {
         hours: '{{hours}} Std.',
         hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
     },
-    channels: { alarm: 'Wecker', notification: 'Erinnerungen', status: 'Stempelstatus' },
+    channels: { alarm: 'Alarme', notification: 'Erinnerungen', status: 'Stempelstatus' },
     buttons: { startBreak: 'Pause', resume: 'Fortsetzen', snooze: 'In {{minutes}} Min. erneut' },
     notification: {
         clockIn: 'Zeit zum Einstempeln',

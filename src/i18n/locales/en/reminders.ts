@@ -1,4 +1,5 @@
 export const reminders = {
+    title: 'Reminders',
     add: 'Add reminder',
     empty: {
         title: 'No reminders yet',
@@ -52,7 +53,7 @@ export const reminders = {
     },
     alerts: {
         title: 'Clock alerts',
-        summary: 'Status notification, long shifts and breaks',
+        summary: 'Status, long shifts and breaks',
         statusSection: 'While you’re clocked in',
         status: 'Status notification',
         statusHint: 'Silent, with buttons to clock out or take a break',
