@@ -1,4 +1,4 @@
-import { buildActivity, buildPayRate, WORK_ID } from '../../test/builders'
+import { buildActivity, buildEntry, buildPayRate, WORK_ID } from '../../test/builders'
 import { test } from '../support/fixtures'
 
 const OVERTIME = { overtimeThresholdMinutes: 2400, overtimeMultiplierPercent: 150 }
@@ -52,4 +52,25 @@ test('export settings', async ({ page, preview, t, capture }) => {
     await preview.open('/export-settings')
     await page.getByLabel(t('pay.exportSettings.name')).fill('Alex Lee')
     await capture('export-settings')
+})
+
+test('rates that fail to load', async ({ page, preview, t, capture }) => {
+    await preview.open(`/activities/${WORK_ID}`)
+    await page.getByText(t('pay.noRate'), { exact: true }).waitFor()
+    await preview.setDevice({ databaseFault: 'failReads' })
+    await page.getByRole('button', { name: t('pay.title') }).click()
+    await page.getByText(t('common.loadFailedTitle')).waitFor()
+    await capture('error')
+})
+
+test('report actions', async ({ page, preview, t, capture }) => {
+    const entry = buildEntry({
+        start: '2026-06-08 09:00',
+        end: '2026-06-08 11:00',
+        note: 'Inventory',
+    })
+    const exportButton = page.getByRole('button', { name: t('pay.export'), exact: true })
+    await preview.open('/reports', { entries: [entry] })
+    await exportButton.scrollIntoViewIfNeeded()
+    await capture('actions')
 })

@@ -11,7 +11,7 @@ export function writeWorkbook(rows: readonly WorkbookRow[], options: WorkbookOpt
 
     const workbook = xlsx.utils.book_new()
     for (const content of [buildPeriodSheet(rows, options), buildSummarySheet(rows, options)]) {
-        const sheet = xlsx.utils.aoa_to_sheet(content.rows, { dense: true })
+        const sheet = xlsx.utils.aoa_to_sheet(content.rows)
         sheet['!cols'] = getColumnWidths(content.rows)
         sheet['!rows'] = getRowHeights(content.rows)
         xlsx.utils.book_append_sheet(workbook, sheet, content.name)
