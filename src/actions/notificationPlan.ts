@@ -25,7 +25,7 @@ export interface TriggerGroup {
 }
 
 /** Everything that the device should hold, as derived from the database. */
-export interface NotificationPlan {
+interface NotificationPlan {
     labels: SchedulerLabels
     groups: TriggerGroup[]
     status: NotificationRequest | null

@@ -14,8 +14,7 @@ import { STATUS_NOTIFICATION_ID } from './notificationPlan'
 
 const MAX_HANDLED_RESPONSE_COUNT = 20
 
-export type SnoozeResult =
-    { kind: 'snoozed'; fireAt: number } | { kind: 'obsolete' } | LimitExceeded
+type SnoozeResult = { kind: 'snoozed'; fireAt: number } | { kind: 'obsolete' } | LimitExceeded
 
 /** Records `response` as handled. Returns false if it already was, in this launch or an earlier one. */
 export function claimResponse(

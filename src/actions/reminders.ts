@@ -26,8 +26,7 @@ export type AlertWriteResult = { kind: 'saved' } | LimitExceeded
 
 export type ReminderWriteResult = AlertWriteResult | { kind: 'notFound' }
 
-export type SaveReminderResult =
-    ReminderWriteResult | { kind: 'invalid'; error: ReminderFieldError }
+type SaveReminderResult = ReminderWriteResult | { kind: 'invalid'; error: ReminderFieldError }
 
 export async function loadReminders({ repository }: ActionContext): Promise<ReminderListItem[]> {
     const failedIds = await repository.deviceState.get(FAILED_GROUP_IDS_KEY)
