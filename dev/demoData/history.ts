@@ -51,8 +51,9 @@ function generateDay(date: LocalDate, activityIds: string[], random: Random): Ti
 export function generateHistory(
     entryCount: number,
     nowMs: number,
+    seed = 20_260_610,
 ): Required<Pick<DataSet, 'activities' | 'entries' | 'payRates' | 'dailyTargets'>> {
-    const random = createRandom(20_260_610)
+    const random = createRandom(seed)
     const activities = createActivities(ACTIVITY_NAMES, random, nowMs)
     const activityIds = activities.map((activity) => activity.id)
     const dayCount = Math.ceil(entryCount / ENTRIES_PER_DAY)

@@ -3,6 +3,7 @@ import { leaveAndReturn } from '../fakes/lifecycle'
 import { BackupFileButtons } from './BackupFileButtons'
 import { DemoDataButtons } from './DemoDataButtons'
 import { DeviceSelect } from './DeviceSelect'
+import { LauncherControls } from './LauncherControls'
 import { Sheet } from './Sheet'
 
 const PERMISSION_OPTIONS = { undetermined: 'Not asked', granted: 'Granted', denied: 'Denied' }
@@ -75,6 +76,9 @@ export function DevPanel(): ReactElement {
                 field="notificationPromptResult"
                 options={PROMPT_OPTIONS}
             />
+
+            <h3>Quick actions and links</h3>
+            <LauncherControls onLaunch={closePanel} />
 
             <h3>Automatic backup</h3>
             <DeviceSelect

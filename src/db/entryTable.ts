@@ -49,7 +49,8 @@ export function createEntryTable(database: Database): EntryTable {
         get: (id) => selectEntry('WHERE id = ?', [id]),
         getOpen: () => selectEntry("WHERE status = 'open'"),
         getLatest: () =>
-            selectEntry('ORDER BY startAt DESC, endAt DESC NULLS FIRST, updatedAt DESC'),
+            selectEntry(`WHERE startAt = (SELECT max(startAt) FROM entries)
+                ORDER BY endAt DESC NULLS FIRST, updatedAt DESC`),
         count: () => selectValue<number>(database, 'SELECT count(*) FROM entries'),
         async getLastUseByActivityId() {
             const rows = await database.getAllAsync<{ id: string; startAt: number }>(
