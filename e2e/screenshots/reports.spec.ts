@@ -10,13 +10,15 @@ test('periods and filter', async ({ page, preview, t, capture }) => {
     await chart.waitFor()
     await capture('weekly')
     await page.getByRole('button', { name: t('reports.previousPeriod') }).click()
+    await page.getByRole('button', { name: t('reports.previousPeriod') }).click()
     await chart.getByRole('button').nth(3).click()
     await capture('selected-bar')
     await page.getByRole('radio', { name: t('reports.kinds.monthly'), exact: true }).click()
-    await page.getByRole('button', { name: t('reports.previousPeriod') }).click()
     await page.getByText(t('reports.weeks')).waitFor()
     await capture('monthly')
-    await page.getByRole('button').last().scrollIntoViewIfNeeded()
+    await page
+        .getByRole('heading', { name: t('reports.weeks') })
+        .evaluate((heading) => heading.scrollIntoView())
     await capture('monthly-end')
     await page.getByRole('button', { name: t('reports.filter.open') }).click()
     await page.getByRole('checkbox', { name: 'Studio' }).click()
@@ -44,7 +46,7 @@ test('five years', async ({ page, preview, t, capture }) => {
 test('long names', async ({ page, preview, t, capture }) => {
     await preview.open('/reports', { demo: 'longContent' })
     await page.getByRole('group', { name: t('reports.chart') }).waitFor()
-    await page.getByRole('button').last().scrollIntoViewIfNeeded()
+    await page.getByText(t('reports.average')).evaluate((label) => label.scrollIntoView())
     await capture('long-names')
 })
 

@@ -1,10 +1,18 @@
 import type { ReactNode } from 'react'
-import { DatePickerModal } from 'react-native-paper-dates'
+import { StyleSheet, View } from 'react-native'
+import { Text } from 'react-native-paper'
+import { Calendar } from 'react-native-paper-dates'
 import { useLocalization } from '../context/localization'
-import { getDayStartMs, getLocalDate } from '../domain/localDate'
+import { getDateParts, getDayStartMs, getLocalDate } from '../domain/localDate'
 import type { LocalDate } from '../domain/types'
 import { useAppStore } from '../store/appStore'
+import { SPACING } from '../theme/tokens'
+import { DialogSurface } from './DialogSurface'
+import { IconButton } from './IconButton'
 import { usePickerLocale } from './usePickerLocale'
+
+/** The library's header and six rows of days. */
+const CALENDAR_HEIGHT = 436
 
 interface DatePickerProps {
     title: string
@@ -19,7 +27,7 @@ function toDate(date: LocalDate | undefined): Date | undefined {
     return date === undefined ? undefined : new Date(getDayStartMs(date))
 }
 
-/** A full-screen calendar, open while it is mounted. Tapping a day picks it. */
+/** A calendar dialog. Tapping a day picks it. */
 export function DatePicker({
     title,
     date,
@@ -32,27 +40,46 @@ export function DatePicker({
     const locale = usePickerLocale()
     const weekStart = useAppStore((state) => state.settings.weekStart)
 
-    function pickDate(selection: { date?: Date }): void {
-        onPick(selection.date ? getLocalDate(selection.date.getTime()) : date)
-    }
-
     return (
-        <DatePickerModal
-            visible
-            mode="single"
-            locale={locale}
-            label={title}
-            saveLabel={t('common.ok')}
-            date={toDate(date)}
-            validRange={{ startDate: toDate(minDate), endDate: toDate(maxDate) }}
-            startYear={1990}
-            endYear={2100}
-            startWeekOnMonday={weekStart === 'mon'}
-            // Its typed input orders day and month by the app's language instead of the device's region.
-            inputEnabled={false}
-            onChange={pickDate}
-            onConfirm={pickDate}
-            onDismiss={onDismiss}
-        />
+        <DialogSurface title={title} onDismiss={onDismiss}>
+            <View style={styles.header}>
+                <Text
+                    role="heading"
+                    variant="titleLarge"
+                    maxFontSizeMultiplier={1.3}
+                    style={styles.title}
+                >
+                    {title}
+                </Text>
+                <IconButton icon="close" label={t('common.cancel')} onPress={onDismiss} />
+            </View>
+            <View style={styles.calendar}>
+                <Calendar
+                    mode="single"
+                    dateMode="start"
+                    locale={locale}
+                    date={toDate(date)}
+                    validRange={{ startDate: toDate(minDate), endDate: toDate(maxDate) }}
+                    startYear={Math.min(1990, getDateParts(date).year)}
+                    endYear={Math.max(2100, getDateParts(date).year)}
+                    startWeekOnMonday={weekStart === 'mon'}
+                    onChange={(selection) => {
+                        if (selection.date) onPick(getLocalDate(selection.date.getTime()))
+                    }}
+                />
+            </View>
+        </DialogSurface>
     )
 }
+
+const styles = StyleSheet.create({
+    header: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        paddingTop: SPACING.md,
+        paddingLeft: SPACING.xl,
+        paddingRight: SPACING.md,
+    },
+    title: { flex: 1 },
+    calendar: { height: CALENDAR_HEIGHT, flexShrink: 1 },
+})

@@ -1,13 +1,16 @@
-import { router } from 'expo-router'
-import { useState, type ReactNode } from 'react'
+import { router, useIsFocused } from 'expo-router'
+import { useEffect, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLocalization } from '../context/localization'
+import { useAppStoreApi } from '../store/appStore'
 import { useAppTheme } from '../theme/theme'
 import { FAB_CLEARANCE, SPACING } from '../theme/tokens'
 import { IconButton } from './IconButton'
+
+const TAB_BAR_HEIGHT = 80
 
 export interface ScreenProps {
     title: string
@@ -38,6 +41,16 @@ export function Screen({
     const [footerHeight, setFooterHeight] = useState(0)
     // The tab bar already covers the bottom inset of a tab.
     const bottomInset = navigation ? insets.bottom : 0
+
+    const store = useAppStoreApi()
+    const isFocused = useIsFocused()
+    const bottomBarHeight =
+        (navigation ? 0 : TAB_BAR_HEIGHT) +
+        (footer ? footerHeight : 0) +
+        (fab ? FAB_CLEARANCE - SPACING.lg : 0)
+    useEffect(() => {
+        if (isFocused) store.setState({ bottomBarHeight })
+    }, [store, isFocused, bottomBarHeight])
 
     return (
         <View
@@ -78,6 +91,7 @@ export function Screen({
                     <KeyboardAwareScrollView
                         bottomOffset={footerHeight + SPACING.xxl}
                         keyboardShouldPersistTaps="handled"
+                        tabIndex={0}
                         contentContainerStyle={[
                             styles.content,
                             fab !== undefined && styles.contentWithFab,

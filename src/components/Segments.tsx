@@ -46,6 +46,7 @@ export function Segments<Value>({
                     >
                         <Text
                             variant="labelLarge"
+                            maxFontSizeMultiplier={1.3}
                             style={[
                                 styles.label,
                                 {
@@ -67,11 +68,10 @@ export function Segments<Value>({
 const styles = StyleSheet.create({
     group: { flexDirection: 'row', borderWidth: 1, borderRadius: RADIUS.full, overflow: 'hidden' },
     segment: {
-        flexGrow: 1,
-        flexShrink: 1,
+        flex: 1,
         minHeight: MIN_TOUCH_SIZE - 2,
         justifyContent: 'center',
-        paddingHorizontal: SPACING.sm,
+        paddingHorizontal: SPACING.xs,
     },
     label: { textAlign: 'center' },
 })

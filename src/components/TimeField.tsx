@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react'
 import { Keyboard } from 'react-native'
-import { TimePickerModal } from 'react-native-paper-dates'
 import { useLocalization } from '../context/localization'
 import { parseTimeOfDay } from '../domain/timeOfDay'
 import type { TimeOfDay } from '../domain/types'
@@ -8,7 +7,7 @@ import { useAppTheme } from '../theme/theme'
 import type { FieldProps } from './FieldFrame'
 import { IconButton } from './IconButton'
 import { TextField } from './TextField'
-import { usePickerLocale } from './usePickerLocale'
+import { TimePicker } from './TimePicker'
 
 interface TimeFieldProps extends FieldProps {
     value: TimeOfDay | null
@@ -16,13 +15,13 @@ interface TimeFieldProps extends FieldProps {
     onChange: (time: TimeOfDay | null) => void
 }
 
+const NOON = { hour: 12, minute: 0 }
 const EXAMPLE_TIME = { hour: 17, minute: 30 }
 
 /** A time that is typed, or picked on a dial. */
 export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeFieldProps>): ReactNode {
     const { t, formatter } = useLocalization()
     const { colors } = useAppTheme()
-    const locale = usePickerLocale()
     const [typedText, setTypedText] = useState('')
     const [isFocused, setIsFocused] = useState(false)
     const [isPicking, setIsPicking] = useState(false)
@@ -72,22 +71,15 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
                 }
             />
             {isPicking && (
-                <TimePickerModal
-                    visible
-                    locale={locale}
-                    label={fieldProps.label}
-                    cancelLabel={t('common.cancel')}
-                    confirmLabel={t('common.ok')}
-                    use24HourClock={formatter.is24Hour}
-                    hours={value?.hour}
-                    minutes={value?.minute}
+                <TimePicker
+                    title={fieldProps.label}
+                    initialTime={value ?? NOON}
                     onDismiss={() => {
                         setIsPicking(false)
                     }}
-                    onConfirm={({ hours, minutes }) => {
+                    onPick={(time) => {
                         setIsPicking(false)
-                        // The dial reports midnight as hour 24.
-                        onChange({ hour: hours % 24, minute: minutes })
+                        onChange(time)
                     }}
                 />
             )}

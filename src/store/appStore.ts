@@ -22,6 +22,8 @@ export interface AppState extends Snapshot {
     /** The number of mounted forms with unsaved input. */
     draftCount: number
     toast: Toast | null
+    /** The height of the focused screen's tab bar, footer and FAB, which the toast stays above. */
+    bottomBarHeight: number
     periodChoice: PeriodChoice
     clockPrompt: ClockPrompt | null
     showToast: (toast: Toast) => void
@@ -41,6 +43,7 @@ export function createAppStore(context: ActionContext, snapshot: Snapshot): AppS
         deviceLocale: context.services.locale.getLocale(),
         draftCount: 0,
         toast: null,
+        bottomBarHeight: 0,
         periodChoice: { kind: 'weekly', date: null },
         clockPrompt: null,
         showToast: (toast) => {

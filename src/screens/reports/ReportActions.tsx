@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { exportPeriod, MAX_EXPORT_ENTRY_COUNT } from '../../actions/exportPeriod'
 import type { PeriodSelection } from '../../actions/periodSelection'
 import { loadHasShareableNotes, sharePeriodNotes } from '../../actions/sharePeriodNotes'
@@ -16,6 +16,8 @@ const SHARE_ACTIONS = {
     workbook: { share: exportPeriod, failureKey: 'pay.exportFailed' },
 } as const
 
+const MIN_WIDTH_FOR_ICONS = 360
+
 type ShareKind = keyof typeof SHARE_ACTIONS
 
 export function ReportActions({
@@ -31,6 +33,7 @@ export function ReportActions({
     // A second tap can arrive before the render that disables the buttons, and Android throws on it.
     const isRunningRef = useRef(false)
 
+    const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
     const isOverLimit = entryCount > MAX_EXPORT_ENTRY_COUNT
     const limitMessage = t('pay.tooManyEntries', {
         limit: formatter.formatNumber(MAX_EXPORT_ENTRY_COUNT),
@@ -59,7 +62,7 @@ export function ReportActions({
             <View style={styles.buttons}>
                 <Button
                     variant="tonal"
-                    icon="share-variant-outline"
+                    icon={hasRoomForIcons ? 'share-variant-outline' : undefined}
                     label={t('pay.shareNotes')}
                     isDisabled={entryCount === 0 || !mayHaveNotes || runningKind === 'workbook'}
                     isBusy={runningKind === 'notes'}
@@ -67,7 +70,7 @@ export function ReportActions({
                     onPress={() => void sharePeriod('notes')}
                 />
                 <Button
-                    icon="file-table-outline"
+                    icon={hasRoomForIcons ? 'file-table-outline' : undefined}
                     label={t('pay.export')}
                     isDisabled={entryCount === 0 || isOverLimit || runningKind === 'notes'}
                     isBusy={runningKind === 'workbook'}
@@ -81,6 +84,6 @@ export function ReportActions({
 
 const styles = StyleSheet.create({
     container: { gap: SPACING.md },
-    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-    button: { flexGrow: 1, flexBasis: 160 },
+    buttons: { flexDirection: 'row', gap: SPACING.md },
+    button: { flex: 1 },
 })

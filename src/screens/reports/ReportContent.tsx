@@ -6,7 +6,6 @@ import { useLocalization } from '../../context/localization'
 import { useAppStore } from '../../store/appStore'
 import { ActivityBreakdown } from './ActivityBreakdown'
 import { BarChart } from './BarChart'
-import { ReportActions } from './ReportActions'
 import { ReportFigures } from './ReportFigures'
 import { ReportTotal } from './ReportTotal'
 import { WeekSubtotals } from './WeekSubtotals'
@@ -49,11 +48,6 @@ export function ReportContent({
                     )}
                 </>
             )}
-            <ReportActions
-                period={period}
-                activityIds={activityIds}
-                entryCount={report.entryCount}
-            />
         </>
     )
 }

@@ -11,10 +11,19 @@ import { useAppStore } from '../../store/appStore'
 import { useAppTheme } from '../../theme/theme'
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
 
-function Figure({ label, value }: Readonly<{ label: string; value: string }>): ReactNode {
+function Figure({
+    label,
+    value,
+    isWide = false,
+}: Readonly<{ label: string; value: string; isWide?: boolean }>): ReactNode {
     const { colors } = useAppTheme()
     return (
-        <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
+        <View
+            accessible
+            role="group"
+            aria-label={`${label} ${value}`}
+            style={[styles.figure, isWide && styles.wideFigure]}
+        >
             <Text variant="labelMedium" style={[styles.text, { color: colors.onSurfaceVariant }]}>
                 {label}
             </Text>
@@ -30,6 +39,7 @@ export function ReportFigures({
 }: Readonly<{ data: ReportData }>): ReactNode {
     const { t, formatter } = useLocalization()
     const currencyCode = useAppStore((state) => state.settings.currencyCode)
+    const hasOvertime = pay !== null && pay.overtimeMs > 0
     const changeMs = (report.totalMinutes - previousTotalMinutes) * MINUTE_MS
 
     return (
@@ -37,11 +47,12 @@ export function ReportFigures({
             <View style={styles.grid}>
                 {pay && (
                     <Figure
+                        isWide={!hasOvertime}
                         label={t('reports.earnings')}
                         value={formatMoney(formatter, pay.amountMinorUnits, currencyCode)}
                     />
                 )}
-                {pay && (
+                {pay && hasOvertime && (
                     <Figure label={t('reports.overtime')} value={formatDuration(pay.overtimeMs)} />
                 )}
                 <Figure
@@ -62,5 +73,6 @@ const styles = StyleSheet.create({
         paddingVertical: SPACING.md,
     },
     figure: { flexGrow: 1, minWidth: '50%', paddingHorizontal: SPACING.sm },
+    wideFigure: { minWidth: '100%' },
     text: { ...TABULAR_DIGITS, textAlign: 'center' },
 })

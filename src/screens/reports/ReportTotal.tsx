@@ -7,6 +7,9 @@ import type { Report } from '../../domain/report'
 import { useAppTheme } from '../../theme/theme'
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
 
+/** `999:59`. A longer total would not fit beside the entry count on a narrow phone. */
+const MAX_LARGE_TOTAL_LENGTH = 6
+
 export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode {
     const { t, formatter } = useLocalization()
     const { colors } = useAppTheme()
@@ -19,7 +22,9 @@ export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode
                 <Text
                     role="heading"
                     aria-label={t('reports.total', { duration })}
-                    variant="displayMedium"
+                    variant={
+                        duration.length > MAX_LARGE_TOTAL_LENGTH ? 'displaySmall' : 'displayMedium'
+                    }
                     maxFontSizeMultiplier={1.4}
                     style={TABULAR_DIGITS}
                 >

@@ -12,6 +12,7 @@ import { useQuery } from '../../store/useQuery'
 import { ActivityFilterDialog } from './ActivityFilterDialog'
 import { CustomRangeDialog } from './CustomRangeDialog'
 import { PeriodSelector } from './PeriodSelector'
+import { ReportActions } from './ReportActions'
 import { ReportContent } from './ReportContent'
 
 export function ReportsScreen(): ReactNode {
@@ -37,6 +38,13 @@ export function ReportsScreen(): ReactNode {
     return (
         <Screen
             title={t('common.tabs.reports')}
+            footer={
+                <ReportActions
+                    period={period}
+                    activityIds={activityIds}
+                    entryCount={query.data?.report.entryCount ?? 0}
+                />
+            }
             actions={
                 <>
                     <IconButton

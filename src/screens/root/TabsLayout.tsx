@@ -1,6 +1,6 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, useWindowDimensions } from 'react-native'
 import { BottomNavigation, Text } from 'react-native-paper'
 import { useLocalization } from '../../context/localization'
 
@@ -27,6 +27,19 @@ const TABS = [
     { name: 'settings', labelKey: 'settings', focusedIcon: 'cog', unfocusedIcon: 'cog-outline' },
 ] as const
 
+const LABEL_FONT_SIZE = 12
+/** The average width of a character, as a fraction of the font size. */
+const CHARACTER_WIDTH = 0.52
+
+/** One size for all labels, at which the longest fits its tab: German's are too long for a narrow phone. */
+function getLabelFontSize(titles: readonly string[], windowWidth: number): number {
+    const longestLength = Math.max(...titles.map((title) => title.length))
+    return Math.min(
+        LABEL_FONT_SIZE,
+        windowWidth / titles.length / (longestLength * CHARACTER_WIDTH),
+    )
+}
+
 function TabBar({ state, insets, navigateToTab }: Readonly<BottomTabBarProps>): ReactNode {
     const { t } = useLocalization()
     const routes = state.routes.flatMap(({ key, name }) =>
@@ -35,6 +48,10 @@ function TabBar({ state, insets, navigateToTab }: Readonly<BottomTabBarProps>): 
             key,
             title: t(`common.tabs.${tab.labelKey}`),
         })),
+    )
+    const fontSize = getLabelFontSize(
+        routes.map((route) => route.title),
+        useWindowDimensions().width,
     )
 
     return (
@@ -53,7 +70,7 @@ function TabBar({ state, insets, navigateToTab }: Readonly<BottomTabBarProps>): 
                     numberOfLines={1}
                     adjustsFontSizeToFit
                     maxFontSizeMultiplier={1.2}
-                    style={[styles.label, { color }]}
+                    style={[styles.label, { color, fontSize }]}
                 >
                     {route.title}
                 </Text>

@@ -11,13 +11,11 @@ const SHORT_DURATION_MS = 4000
 const LONG_DURATION_MS = 9000
 const LONG_MESSAGE_LENGTH = 50
 
-/** Clears the tab bar, and the Save button of a form. */
-const BOTTOM_OFFSET = 88
-
 export function ToastHost(): ReactNode {
     const { colors } = useAppTheme()
     const insets = useSafeAreaInsets()
     const toast = useAppStore((state) => state.toast)
+    const bottomBarHeight = useAppStore((state) => state.bottomBarHeight)
     const hideToast = useAppStore((state) => state.hideToast)
 
     useEffect(() => {
@@ -39,7 +37,7 @@ export function ToastHost(): ReactNode {
     return (
         <KeyboardStickyView
             offset={{ opened: insets.bottom }}
-            style={[styles.position, { bottom: insets.bottom + BOTTOM_OFFSET }]}
+            style={[styles.position, { bottom: insets.bottom + bottomBarHeight + SPACING.sm }]}
         >
             <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
                 <Text
@@ -70,10 +68,18 @@ const styles = StyleSheet.create({
     position: { position: 'absolute', left: SPACING.lg, right: SPACING.lg },
     toast: {
         flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
         alignItems: 'center',
         paddingHorizontal: SPACING.xs,
         borderRadius: RADIUS.field,
     },
-    message: { flex: 1, paddingHorizontal: SPACING.md, paddingVertical: 14 },
+    message: {
+        flexGrow: 1,
+        flexShrink: 1,
+        flexBasis: 190,
+        paddingHorizontal: SPACING.md,
+        paddingVertical: 14,
+    },
     action: { minHeight: MIN_TOUCH_SIZE },
 })

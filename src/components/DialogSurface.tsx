@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { Modal, Portal } from 'react-native-paper'
+import { useLocalization } from '../context/localization'
+import { useAppTheme } from '../theme/theme'
+import { RADIUS } from '../theme/tokens'
+import { ContainerColorContext } from './containerColor'
+
+interface DialogSurfaceProps {
+    /** The accessibility label. */
+    title: string
+    /** Without it, neither the backdrop nor Android's Back closes the dialog. */
+    onDismiss?: () => void
+    children: ReactNode
+}
+
+/** Open while it is mounted. Its content renders outside the screen: call `useQuery` in the parent. */
+export function DialogSurface({
+    title,
+    onDismiss,
+    children,
+}: Readonly<DialogSurfaceProps>): ReactNode {
+    const { t } = useLocalization()
+    const backgroundColor = useAppTheme().colors.surfaceContainerHigh
+    return (
+        <Portal>
+            <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+                <View style={styles.fill}>
+                    <Modal
+                        visible
+                        dismissable={onDismiss !== undefined}
+                        onDismiss={onDismiss}
+                        overlayAccessibilityLabel={t('common.closeDialog')}
+                        contentContainerStyle={styles.surface}
+                    >
+                        <View
+                            role="dialog"
+                            aria-label={title}
+                            style={[styles.dialog, { backgroundColor }]}
+                        >
+                            <ContainerColorContext value={backgroundColor}>
+                                {children}
+                            </ContainerColorContext>
+                        </View>
+                    </Modal>
+                </View>
+            </KeyboardAvoidingView>
+        </Portal>
+    )
+}
+
+const styles = StyleSheet.create({
+    fill: { flex: 1 },
+    surface: {
+        alignSelf: 'center',
+        width: '92%',
+        maxWidth: 400,
+        maxHeight: '94%',
+        borderRadius: RADIUS.dialog,
+    },
+    dialog: { flexShrink: 1, borderRadius: RADIUS.dialog, overflow: 'hidden' },
+})
