@@ -84,3 +84,15 @@ test('newer entries load above the date that was jumped to', async ({ page, prev
     await expect(getDayHeading(page, 'Mon, Mar 2')).toBeAttached()
     await expect(getDayHeading(page, 'Sun, Mar 1')).toBeInViewport()
 })
+
+test('a visit to another tab keeps the scroll position', async ({ page, preview }) => {
+    await preview.open('/entries', { entries: buildHistory() })
+    await getDayHeading(page, 'Yesterday').waitFor()
+    await scrollToDay(page, 'Fri, Apr 10', 300)
+
+    await page.getByRole('tab', { name: 'Reports' }).click()
+    await page.getByRole('radio', { name: 'Weekly', exact: true }).waitFor()
+    await page.getByRole('tab', { name: 'Entries' }).click()
+
+    await expect(getDayHeading(page, 'Fri, Apr 10')).toBeInViewport()
+})

@@ -80,6 +80,15 @@ describe('loadBalance', () => {
         expect(await loadBalanceText({ entries })).toBe('+1:00')
     })
 
+    it('keeps a shift in progress when a closed entry starts inside its open entry', async () => {
+        const entries = [
+            buildEntry({ start: '2026-06-09 20:00', end: null }),
+            buildEntry({ start: '2026-06-09 21:00', end: '2026-06-09 22:00' }),
+        ]
+
+        expect(await loadBalanceText({ entries })).toBe('0:00')
+    })
+
     it('subtracts the target once for two shifts on one day', async () => {
         const entries = [
             buildEntry({ start: '2026-06-01 06:00', end: '2026-06-01 10:00' }),

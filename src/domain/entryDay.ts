@@ -35,7 +35,7 @@ export function groupEntriesByDay(entries: readonly TimeEntry[], nowMs: number):
             getDay(date).continuedEntries.push(entry)
         }
     }
-    return [...daysByDate.values()].sort((first, second) => (first.date < second.date ? 1 : -1))
+    return [...daysByDate.values()].reverse()
 }
 
 /** The unrounded time that `entries` have on `date`. */

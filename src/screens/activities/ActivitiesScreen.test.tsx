@@ -1,16 +1,12 @@
 import { screen } from '@testing-library/react-native'
 import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
 import { failWrites, openTestDatabase } from '../../../test/fakes/database'
+import { pressButton } from '../../../test/pressButton'
 import { flushEffects, renderApp } from '../../../test/renderApp'
-
-async function press(app, role, name) {
-    await app.user.press(screen.getByRole(role, { name }))
-    await flushEffects()
-}
 
 async function openEditor(buttonName, setup = {}) {
     const app = await renderApp({ url: '/activities', ...setup })
-    await press(app, 'button', buttonName)
+    await pressButton(app, buttonName)
     return app
 }
 
@@ -22,9 +18,9 @@ describe('activity form', () => {
     it('adds an activity with the chosen colour to the list', async () => {
         const app = await openEditor('Add activity')
         await app.user.type(screen.getByLabelText('Name'), 'Studio')
-        await press(app, 'radio', 'Purple')
+        await app.user.press(screen.getByRole('radio', { name: 'Purple' }))
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByRole('button', { name: 'Studio, No entries yet' })).toBeOnTheScreen()
         expect((await app.repository.activities.list())[1].color).toBe('#8E68D8')
@@ -43,7 +39,7 @@ describe('activity form', () => {
         const app = await openEditor(/^Work/)
         await app.user.type(screen.getByLabelText('Name'), 'shop')
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByRole('button', { name: 'Workshop, No entries yet' })).toBeOnTheScreen()
     })
@@ -54,7 +50,7 @@ describe('activity form', () => {
         await app.user.type(screen.getByLabelText('Name'), 'Studio')
         failWrites(database)
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByText(/storage is full/)).toBeOnTheScreen()
         expect(screen.getByLabelText('Name')).toHaveDisplayValue('Studio')
@@ -70,9 +66,9 @@ describe('activity form', () => {
         const app = await openEditor(/^Work/, {
             dailyTargets: [{ effectiveDate: '2026-01-01', targetMinutes: 480 }],
         })
-        await press(app, 'switch', 'Counts toward daily target')
+        await app.user.press(screen.getByRole('switch', { name: 'Counts toward daily target' }))
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect((await getWork(app)).isIncludedInTarget).toBe(false)
     })
@@ -90,7 +86,7 @@ describe('archive and delete', () => {
     it('archives an activity with entries', async () => {
         const app = await openEditor(/^Work/, { entries: [buildEntry(CLOSED_ENTRY)] })
 
-        await press(app, 'button', /^Archive/)
+        await pressButton(app, /^Archive/)
 
         expect((await getWork(app)).archived).toBe(true)
     })
@@ -107,7 +103,7 @@ describe('archive and delete', () => {
             entries: [buildEntry({ start: '2026-06-10 09:00', end: null })],
         })
 
-        await press(app, 'button', /^Archive, It’s in progress/)
+        await pressButton(app, /^Archive, It’s in progress/)
 
         expect((await getWork(app)).archived).toBe(false)
     })
@@ -117,14 +113,14 @@ describe('archive and delete', () => {
             activities: [buildActivity({ name: 'Studio', archived: true })],
         })
 
-        await press(app, 'button', /^Restore/)
+        await pressButton(app, /^Restore/)
 
         expect(screen.getByRole('button', { name: /^Archive/ })).toBeOnTheScreen()
     })
 
     it('deletes an unused activity after a confirmation and returns to the list', async () => {
         const app = await openEditor(/^Work/)
-        await press(app, 'button', 'Delete')
+        await pressButton(app, 'Delete')
 
         await app.user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1))
         await flushEffects()

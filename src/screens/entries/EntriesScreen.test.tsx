@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { buildActivity, buildEntry } from '../../../test/builders'
 import { listAllEntries } from '../../../test/context'
+import { pressButton } from '../../../test/pressButton'
 import { flushEffects, renderApp } from '../../../test/renderApp'
 import { HOUR_MS, MINUTE_MS } from '../../domain/duration'
 
@@ -36,11 +37,6 @@ function listRowLabels() {
 
 async function navigateToEntries(params) {
     await act(() => router.navigate({ pathname: '/entries', params }))
-    await flushEffects()
-}
-
-async function press(app, role, name) {
-    await app.user.press(screen.getByRole(role, { name }))
     await flushEffects()
 }
 
@@ -131,7 +127,7 @@ describe('rows', () => {
         const entries = buildTwoDays()
         const app = await renderEntries({ entries })
 
-        await press(app, 'button', /09:00 – 11:00/)
+        await pressButton(app, /09:00 – 11:00/)
 
         expect(app.getPathname()).toBe(`/entry/${entries[0].id}`)
     })
@@ -142,7 +138,7 @@ describe('rows', () => {
             nativeEvent: { actionName: 'delete' },
         })
 
-        await press(app, 'button', 'Delete')
+        await pressButton(app, 'Delete')
 
         expect(await listAllEntries(app)).toHaveLength(3)
         expect(screen.getByText('7:00')).toBeOnTheScreen()
@@ -151,7 +147,7 @@ describe('rows', () => {
     it('opens the manual form with +', async () => {
         const app = await renderEntries()
 
-        await press(app, 'button', 'Add hours')
+        await pressButton(app, 'Add hours')
 
         expect(app.getPathname()).toBe('/entry/new')
     })
@@ -161,7 +157,8 @@ describe('filter', () => {
     it('totals one activity and labels no break across a hidden entry', async () => {
         const app = await renderEntries({ entries: buildTwoDays() })
 
-        await press(app, 'checkbox', 'Work')
+        await app.user.press(screen.getByRole('checkbox', { name: 'Work' }))
+        await flushEffects()
 
         expect(screen.getByText('7:00')).toBeOnTheScreen()
         expect(screen.queryByText(/^Break/)).not.toBeOnTheScreen()
@@ -183,7 +180,7 @@ describe('filter', () => {
 
 describe('search', () => {
     async function searchFor(app, text) {
-        await press(app, 'button', 'Search')
+        await pressButton(app, 'Search')
         await app.user.type(screen.getByLabelText('Search notes and activities'), text)
         await app.advanceTime(200)
     }
@@ -200,7 +197,7 @@ describe('search', () => {
         const app = await renderEntries({ entries: buildTwoDays() })
         await searchFor(app, 'zzz')
 
-        await press(app, 'button', 'Show all entries')
+        await pressButton(app, 'Show all entries')
 
         expect(listRowLabels()).toHaveLength(4)
     })
@@ -221,7 +218,7 @@ describe('route parameters', () => {
             url: '/entries?date=2026-06-08',
             entries: buildTwoDays(),
         })
-        await press(app, 'button', 'Back to latest')
+        await pressButton(app, 'Back to latest')
         await app.openTab('Reports')
 
         await navigateToEntries({ date: '2026-06-08' })
@@ -248,7 +245,7 @@ describe('route parameters', () => {
             entries: buildTwoDays(),
         })
 
-        await press(app, 'button', 'Show newer entries')
+        await pressButton(app, 'Show newer entries')
 
         expect(listRowLabels()).toHaveLength(4)
     })

@@ -57,12 +57,14 @@ export function EntriesScreen(): ReactNode {
                 </>
             }
             fab={
-                <Fab
-                    label={t('entries.add')}
-                    onPress={() => {
-                        router.navigate('/entry/new')
-                    }}
-                />
+                !isSearching && (
+                    <Fab
+                        label={t('entries.add')}
+                        onPress={() => {
+                            router.navigate('/entry/new')
+                        }}
+                    />
+                )
             }
         >
             <View style={styles.controls}>

@@ -36,6 +36,7 @@ export function TargetDialog({
     const isDateTaken =
         effectiveDate !== replacedDate &&
         targets.some((target) => target.effectiveDate === effectiveDate)
+    const defaultHintKey = editedTarget ? 'target.editHint' : 'target.effectiveDateHint'
 
     async function saveTarget(): Promise<void> {
         if (targetMinutes === null) return
@@ -71,7 +72,7 @@ export function TargetDialog({
                 label={t('target.effectiveDate')}
                 value={effectiveDate}
                 onChange={setEffectiveDate}
-                hint={t(isDateTaken ? 'target.replacesHint' : 'target.effectiveDateHint')}
+                hint={t(isDateTaken ? 'target.replacesHint' : defaultHintKey)}
             />
         </ConfirmDialog>
     )

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry } from '../../../test/builders'
+import { pressButton } from '../../../test/pressButton'
 import { flushEffects, renderApp } from '../../../test/renderApp'
 
 const JANUARY = { effectiveDate: '2026-01-01', targetMinutes: 480 }
@@ -10,12 +11,6 @@ function renderTarget(dailyTargets = [JANUARY]) {
     return renderApp({ url: '/target', dailyTargets, entries })
 }
 
-/** The last match is the button of the open dialog. */
-async function press(app, role, name) {
-    await app.user.press(screen.getAllByRole(role, { name }).at(-1))
-    await flushEffects()
-}
-
 async function replaceText(app, label, text) {
     await app.user.clear(screen.getByLabelText(label))
     await app.user.type(screen.getByLabelText(label), text)
@@ -24,10 +19,10 @@ async function replaceText(app, label, text) {
 describe('daily target', () => {
     it('sets a first target from today', async () => {
         const app = await renderTarget([])
-        await press(app, 'button', 'Set a target')
+        await pressButton(app, 'Set a target')
         await replaceText(app, 'Hours per day', '7,5')
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(await app.repository.dailyTargets.list()).toEqual([
             { effectiveDate: '2026-06-10', targetMinutes: 450 },
@@ -36,7 +31,7 @@ describe('daily target', () => {
 
     it('blocks a target over 24 hours', async () => {
         const app = await renderTarget()
-        await press(app, 'button', 'Change target')
+        await pressButton(app, 'Change target')
 
         await replaceText(app, 'Hours per day', '25')
 
@@ -48,10 +43,10 @@ describe('daily target', () => {
 
     it('leaves the balance as it was after a change from today', async () => {
         const app = await renderTarget()
-        await press(app, 'button', 'Change target')
+        await pressButton(app, 'Change target')
         await replaceText(app, 'Hours per day', '6')
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByLabelText('Per working day 6:00')).toBeOnTheScreen()
         expect(screen.getByLabelText('Balance +0:30')).toBeOnTheScreen()
@@ -59,21 +54,21 @@ describe('daily target', () => {
 
     it('recalculates the balance when a past target is corrected', async () => {
         const app = await renderTarget()
-        await press(app, 'button', 'Edit the target from Jan 1, 2026')
+        await pressButton(app, 'Edit the target from Jan 1, 2026')
         await replaceText(app, 'Hours per day', '6')
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByLabelText('Balance +2:30')).toBeOnTheScreen()
     })
 
     it('adds a negative starting balance', async () => {
         const app = await renderTarget()
-        await press(app, 'button', /^Starting balance/)
-        await press(app, 'radio', 'Behind')
+        await pressButton(app, /^Starting balance/)
+        await app.user.press(screen.getByRole('radio', { name: 'Behind' }))
         await replaceText(app, 'Hours', '12:30')
 
-        await press(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByLabelText('Balance −12:00')).toBeOnTheScreen()
     })
@@ -81,16 +76,18 @@ describe('daily target', () => {
     it('takes an excluded activity out of the balance', async () => {
         const app = await renderTarget()
 
-        await press(app, 'switch', 'Work')
+        await app.user.press(screen.getByRole('switch', { name: 'Work' }))
+        await flushEffects()
 
         expect(screen.getByLabelText('Balance 0:00')).toBeOnTheScreen()
     })
 
     it('hides the balance and keeps the history when it is turned off', async () => {
         const app = await renderTarget()
-        await press(app, 'button', 'Turn off')
+        await pressButton(app, 'Turn off')
 
-        await press(app, 'button', 'Turn off')
+        await app.user.press(screen.getAllByRole('button', { name: 'Turn off' }).at(-1))
+        await flushEffects()
 
         expect(screen.queryByLabelText(/^Balance/)).not.toBeOnTheScreen()
         expect(screen.getByText('8:00 a day')).toBeOnTheScreen()
@@ -98,9 +95,9 @@ describe('daily target', () => {
 
     it('returns to the earlier target when a change is deleted', async () => {
         const app = await renderTarget([JANUARY, { effectiveDate: '2026-05-01', targetMinutes: 0 }])
-        await press(app, 'button', 'Delete the change from May 1, 2026')
+        await pressButton(app, 'Delete the change from May 1, 2026')
 
-        await press(app, 'button', 'Delete')
+        await pressButton(app, 'Delete')
 
         expect(screen.getByLabelText('Balance +0:30')).toBeOnTheScreen()
     })

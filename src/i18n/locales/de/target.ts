@@ -21,6 +21,7 @@ export const target: Translation<typeof english> = {
     hoursError: 'Gib eine Dauer bis 24 Stunden ein, etwa 8:00 oder 7,5',
     effectiveDate: 'Gilt ab',
     effectiveDateHint: 'Frühere Tage bleiben, wie sie sind.',
+    editHint: 'Dein Saldo wird neu berechnet.',
     replacesHint: 'Ersetzt die Änderung, die es an diesem Tag schon gibt.',
     startingBalance: 'Anfangssaldo',
     startingBalanceMessage: 'Deine Plus- oder Minusstunden vor deinem ersten Tagesziel.',

@@ -18,6 +18,7 @@ export const target = {
     hoursError: 'Type a duration up to 24 hours, like 8:00 or 7.5',
     effectiveDate: 'Applies from',
     effectiveDateHint: 'Earlier days stay as they are.',
+    editHint: 'Your balance is recalculated.',
     replacesHint: 'Replaces the change that you already have on this date.',
     startingBalance: 'Starting balance',
     startingBalanceMessage: 'The hours that you were ahead or behind before your first target.',
