@@ -71,7 +71,7 @@ test('entry detail', async ({ page, preview, t, capture }) => {
     await capture('detail-end')
 
     const dialogs = {
-        activity: `${t('common.activity')},`,
+        activity: `${t('common.activity')}, ${t('common.defaultActivityName')}`,
         break: t('entryForm.break.insert'),
         split: t('entryForm.split.title'),
         delete: t('entryForm.delete.action'),

@@ -148,6 +148,30 @@ describe('updateEntry', () => {
         ])
     })
 
+    it.each([
+        [
+            'removes it when a clock-out after 71 h is moved back',
+            '2026-06-04 08:00',
+            { outLocationStatus: 'off', outLat: null },
+        ],
+        [
+            'keeps it when a clock-out after 9 h is moved back',
+            '2026-06-01 18:00',
+            { outLocationStatus: 'captured', outLat: 41 },
+        ],
+    ])('with a clock-out stamp %s', async (_title, end, expectedStamp) => {
+        const stamp = { outLocationStatus: 'captured', outLat: 41, outLng: -74 } as const
+        const entry = buildEntry({ start: '2026-06-01 09:00', end, ...stamp })
+        const context = await createTestContext({ entries: [entry] })
+
+        await updateEntry(context, {
+            id: entry.id,
+            changes: { endAt: parseTime('2026-06-01 17:00') },
+        })
+
+        expect(await listAllEntries(context)).toMatchObject([expectedStamp])
+    })
+
     it('keeps the open entry open when its start changes', async () => {
         const entry = buildTodayEntry('09:00', null)
         const context = await createTestContext({ entries: [entry] })

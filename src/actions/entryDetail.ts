@@ -21,7 +21,7 @@ export interface EntryDetail {
     overlappingStartAt: number | null
 }
 
-export type UpdateEntryResult =
+type UpdateEntryResult =
     { status: 'saved' } | { status: 'notFound' } | { status: 'invalid'; error: EntryTimeError }
 
 /** Null if no entry has `id`. */

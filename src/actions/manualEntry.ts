@@ -16,7 +16,7 @@ import type { Services } from '../services/services'
 import type { ActionContext } from './context'
 
 /** Route parameters. They can come from a link, so an unusable value is ignored. */
-export interface ManualEntryParams {
+interface ManualEntryParams {
     date?: string
     /** The id of the entry to repeat. */
     repeat?: string

@@ -1,4 +1,5 @@
-import { normalizeNote } from './entry'
+import { isOverlong } from './clockState'
+import { NO_CLOCK_OUT_STAMP, normalizeNote } from './entry'
 import type { EntryTimes, TimeProposal } from './entryValidation'
 import { getOffsetForNewStart } from './recordedTime'
 import type { Activity, TimeEntry } from './types'
@@ -72,6 +73,12 @@ export function buildEditProposal(entry: TimeEntry, changes: TimeChanges): TimeP
     }
 }
 
+/** The stamp of a forgotten clock-out was taken long after the work ended, so the corrected end must not keep it. */
+export function isForgottenEndCorrection(entry: TimeEntry, endAt: number | null): boolean {
+    if (entry.endAt === null || endAt === null) return false
+    return endAt < entry.endAt && isOverlong(entry, entry.endAt)
+}
+
 /** The columns to write when `entry` gets `times`. An end closes the open entry. */
 export function buildTimeUpdate(
     entry: TimeEntry,
@@ -83,6 +90,7 @@ export function buildTimeUpdate(
         endAt,
         tzOffsetMin: getOffsetForNewStart(entry, startAt),
         isTimeEdited: entry.source === 'live',
+        ...(isForgottenEndCorrection(entry, endAt) && NO_CLOCK_OUT_STAMP),
         ...(isClosing && { status: 'closed', endReason: 'clockOut' }),
     }
 }

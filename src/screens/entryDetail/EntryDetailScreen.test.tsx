@@ -278,6 +278,17 @@ describe('locations', () => {
         expect(screen.getByText('Captured · accuracy unknown 41.50000, 0.00000')).toBeOnTheScreen()
     })
 
+    it('says that correcting a forgotten clock-out removes its location', async () => {
+        const stamp = { outLocationStatus: 'captured', outLat: 41.5, outLng: 0 } as const
+        await renderDetail(
+            buildEntry({ start: '2026-06-09 06:00', end: '2026-06-09 23:30', ...stamp }),
+        )
+
+        await fillField('End', '14:00')
+
+        expect(screen.getByText(/^Saving removes the clock-out location/)).toBeOnTheScreen()
+    })
+
     it('hands the coordinates to the maps app', async () => {
         const app = await renderDetail(buildShift(CLOCK_IN_STAMP))
 

@@ -3,7 +3,7 @@ import { Button } from '../../components/Button'
 import { DateTimeFields } from '../../components/DateTimeFields'
 import { Notice } from '../../components/Notice'
 import { useLocalization } from '../../context/localization'
-import type { EntryDraft } from '../../domain/entryEdit'
+import { isForgottenEndCorrection, type EntryDraft } from '../../domain/entryEdit'
 import { isEndError, isStartError, type EntryTimeError } from '../../domain/entryValidation'
 import { getLocalDate } from '../../domain/localDate'
 import { formatUtcOffset, getRecordedStart, isRecordedInOtherZone } from '../../domain/recordedTime'
@@ -44,6 +44,8 @@ export function EntryTimeFields({
     const { t } = localization
     const endInput = draft.end ?? (entry.endAt === null ? null : createWallTimeInput(entry.endAt))
     const endAt = endInput && getInputInstant(endInput)
+    const isStampDropped =
+        entry.outLocationStatus === 'captured' && isForgottenEndCorrection(entry, endAt)
     const errorMessage = error && describeEntryTimeError(error, localization)
     const isMessageAtEnd = endInput !== null && isEndError(error)
 
@@ -101,6 +103,9 @@ export function EntryTimeFields({
                         },
                     }}
                 />
+            )}
+            {isStampDropped && (
+                <Notice icon="map-marker-off-outline" message={t('entryForm.location.dropped')} />
             )}
             {isRecordedInOtherZone(entry) && <RecordedTimeNotice entry={entry} />}
         </>

@@ -97,6 +97,8 @@ export const entryForm: Translation<typeof english> = {
         accuracy: '±{{meters}} m',
         unknownAccuracy: 'Genauigkeit unbekannt',
         editedHint: 'Die Zeiten wurden bearbeitet. Die Standorte stammen vom Moment des Stempelns.',
+        dropped:
+            'Beim Speichern wird der Standort vom Ausstempeln entfernt, weil er erst nach dem Ende der Arbeit erfasst wurde.',
         openInMaps: 'In Karten öffnen',
         openFailed: 'Es ließ sich keine Karten-App öffnen. Prüfe, ob eine installiert ist.',
     },

@@ -92,6 +92,7 @@ export const entryForm = {
         accuracy: '±{{meters}} m',
         unknownAccuracy: 'accuracy unknown',
         editedHint: 'The times were edited. Locations are from when you tapped the button.',
+        dropped: 'Saving removes the clock-out location, because it was recorded after this end.',
         openInMaps: 'Open in maps',
         openFailed: 'Couldn’t open a maps app. Check that one is installed.',
     },
