@@ -91,6 +91,7 @@ const config: ExpoConfig = {
             },
         ],
         './src/plugins/withOfflineRelease.ts',
+        './src/plugins/withLaunchEvents.ts',
         // Without this line, an Android alarm is a notification that plays the alarm sound once.
         './src/plugins/withFullScreenAlarm.ts',
     ],
