@@ -74,3 +74,13 @@ test('empty and failed', async ({ page, preview, t, capture }) => {
     await page.getByText(t('common.loadFailedTitle')).waitFor()
     await capture('error')
 })
+
+test('slow query', async ({ page, preview, t, capture }) => {
+    await preview.open('/entries', { demo: 'recentWeeks' })
+    await page.getByRole('heading', { name: t('common.yesterday') }).waitFor()
+
+    await preview.setDevice({ databaseFault: 'blockReads' })
+    await page.getByRole('checkbox', { name: 'Studio' }).click()
+    await page.getByRole('progressbar').waitFor()
+    await capture('loading')
+})

@@ -7,7 +7,7 @@ import { DatePicker } from '../../components/DatePicker'
 import { DeleteEntryDialog } from '../../components/DeleteEntryDialog'
 import { Fab } from '../../components/Fab'
 import { IconButton } from '../../components/IconButton'
-import { QueryView } from '../../components/QueryView'
+import { LoadingState, QueryView } from '../../components/QueryView'
 import { Screen } from '../../components/Screen'
 import { useLocalization } from '../../context/localization'
 import type { TimeEntry } from '../../domain/types'
@@ -28,6 +28,7 @@ export function EntriesScreen(): ReactNode {
     const [isPickingDate, setIsPickingDate] = useState(false)
     const [entryToDelete, setEntryToDelete] = useState<TimeEntry | null>(null)
     const endDate = query.data?.endDate ?? null
+    const isListOutdated = query.status === 'ready' && query.data.view.id !== view.id
     const isSearching = view.searchText !== undefined
 
     function toggleSearch(): void {
@@ -112,6 +113,11 @@ export function EntriesScreen(): ReactNode {
                     )
                 }
             </QueryView>
+            {isListOutdated && (
+                <View style={styles.overlay}>
+                    <LoadingState />
+                </View>
+            )}
             {isPickingDate && (
                 <DatePicker
                     title={t('entries.jump')}
@@ -140,6 +146,7 @@ export function EntriesScreen(): ReactNode {
 
 const styles = StyleSheet.create({
     controls: { paddingHorizontal: SPACING.lg },
+    overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
     jumpBar: {
         flexDirection: 'row',
         flexWrap: 'wrap',

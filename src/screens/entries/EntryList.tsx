@@ -86,9 +86,11 @@ export function EntryList({ pages, onDelete }: Readonly<EntryListProps>): ReactN
 
 const styles = StyleSheet.create({
     content: { paddingHorizontal: SPACING.lg, paddingBottom: FAB_CLEARANCE },
-    cardRow: { overflow: 'hidden' },
+    // FlashList tolerates a pixel of error in heights; the overlap keeps that from showing as a seam.
+    cardRow: { marginBottom: -1, paddingBottom: 1, overflow: 'hidden' },
     firstRow: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
     lastRow: {
+        paddingBottom: 0,
         marginBottom: SPACING.sm,
         borderBottomLeftRadius: RADIUS.card,
         borderBottomRightRadius: RADIUS.card,
