@@ -40,6 +40,12 @@ module.exports = {
     workerIdleMemoryLimit: '1500MB',
     collectCoverageFrom: ['src/**/*.{ts,tsx}', '!src/i18n/locales/**'],
     coverageReporters: ['text-summary', 'json', 'html'],
+    coverageThreshold: Object.fromEntries(
+        ['domain', 'formats', 'db', 'actions'].map((layer) => [
+            `./src/${layer}/`,
+            { branches: 95 },
+        ]),
+    ),
     projects: [
         {
             ...commonOptions,
