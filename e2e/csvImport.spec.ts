@@ -22,5 +22,5 @@ test('a Toggl export is imported once and appears in Entries', async ({ page, pr
     )
     await page.getByRole('button', { name: 'Import 1 entry' }).click()
     await page.getByRole('button', { name: 'View entries' }).click()
-    await expect(page.getByRole('button', { name: /Café Müller.*09:00/ })).toBeVisible()
+    await expect(page.getByRole('button', { name: /Café Müller.*9:00 AM/ })).toBeVisible()
 })

@@ -9,7 +9,7 @@ import type { ActionContext } from './context'
 
 export type NewActivity = Pick<Activity, 'name' | 'color'>
 
-export interface StoredImportPlan extends ImportPlan {
+interface StoredImportPlan extends ImportPlan {
     storedActivities: Activity[]
     newActivities: NewActivity[]
 }

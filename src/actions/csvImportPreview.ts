@@ -27,7 +27,7 @@ export interface CsvImportPreview extends Pick<
     skippedRows: SkippedRow[]
 }
 
-export type CsvPreviewResult =
+type CsvPreviewResult =
     | { status: 'ready'; preview: CsvImportPreview }
     | { status: 'refused'; error: CsvProblem<FileErrorCode> }
 

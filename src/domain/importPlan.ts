@@ -14,7 +14,7 @@ export interface ImportRow extends TimeRange {
 }
 
 /** Time that a stored entry or an accepted row takes. */
-export interface OccupiedRange extends TimeRange {
+interface OccupiedRange extends TimeRange {
     /** The case-folded name. */
     activityKey: string
     /** Null for a stored entry. */

@@ -2,7 +2,7 @@ import type * as CsvParse from 'csv-parse/browser/esm/sync'
 import { getItem } from '../../domain/array'
 import { MAX_NOTE_LENGTH } from '../../domain/limits'
 
-export interface CsvRecord {
+interface CsvRecord {
     /** The 1-based line on which the record starts. */
     line: number
     /** Null if the line opens a quote that is not closed. */

@@ -30,7 +30,6 @@ function ImportResult({ result }: Readonly<{ result: CsvImportResult }>): ReactN
 }
 
 function StepContent({ step, chooseDateOrder }: Readonly<CsvImport>): ReactNode {
-    const { t } = useLocalization()
     switch (step.name) {
         case 'intro':
             return <ImportIntro />
