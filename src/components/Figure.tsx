@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
 import { TABULAR_DIGITS } from '../theme/tokens'
@@ -8,14 +8,20 @@ interface FigureProps {
     label: string
     value: string
     color?: string
+    style?: StyleProp<ViewStyle>
 }
 
 /** A labelled number in the row of a summary card. */
-export function Figure({ label, value, color }: Readonly<FigureProps>): ReactNode {
+export function Figure({ label, value, color, style }: Readonly<FigureProps>): ReactNode {
     const { colors } = useAppTheme()
     return (
-        <View accessible role="group" aria-label={`${label} ${value}`} style={styles.figure}>
-            <Text variant="labelMedium" style={{ color: colors.onSurfaceVariant }}>
+        <View
+            accessible
+            role="group"
+            aria-label={`${label} ${value}`}
+            style={[styles.figure, style]}
+        >
+            <Text variant="labelMedium" style={[styles.label, { color: colors.onSurfaceVariant }]}>
                 {label}
             </Text>
             <Text
@@ -30,4 +36,5 @@ export function Figure({ label, value, color }: Readonly<FigureProps>): ReactNod
 
 const styles = StyleSheet.create({
     figure: { flexGrow: 1, minWidth: 80, alignItems: 'center', gap: 2 },
+    label: { textAlign: 'center' },
 })

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useState } from 'react'
 import type { ActionContext } from '../actions/context'
@@ -31,6 +32,7 @@ export function useQuery<Data>(
     const revision = useAppStore((state) => (isFocused ? state.revision : null))
     const [attemptCount, setAttemptCount] = useState(0)
     const [outcome, setOutcome] = useState<Outcome<Data>>(null)
+    const [loadQueue] = useState(() => new Mutex())
     const paramsKey = JSON.stringify([params])
 
     const startLoad = useEffectEvent(() => load(context, params))
@@ -44,18 +46,19 @@ export function useQuery<Data>(
     useEffect(() => {
         if (revision === null) return
         let isCurrent = true
-        startLoad().then(
-            (data) => {
-                if (isCurrent) setOutcome({ paramsKey, data })
-            },
-            () => {
+        // Loads queue, and a superseded one never starts, so that rapid writes cannot pile up slow queries.
+        loadQueue
+            .runExclusive(async () => (isCurrent ? { paramsKey, data: await startLoad() } : null))
+            .then((nextOutcome) => {
+                if (isCurrent) setOutcome(nextOutcome)
+            })
+            .catch(() => {
                 if (isCurrent) handleFailure()
-            },
-        )
+            })
         return () => {
             isCurrent = false
         }
-    }, [paramsKey, revision, attemptCount])
+    }, [loadQueue, paramsKey, revision, attemptCount])
 
     if (outcome === null) return { status: 'loading' }
     if (outcome !== 'failed') return { status: 'ready', data: outcome.data }

@@ -1,38 +1,14 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
 import type { ReportData } from '../../actions/report'
+import { Figure } from '../../components/Figure'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { formatDuration, formatSignedDuration, MINUTE_MS } from '../../domain/duration'
 import { getAveragePerWorkedDayMs } from '../../domain/reportSubtotals'
 import { formatMoney } from '../../i18n/money'
 import { useAppStore } from '../../store/appStore'
-import { useAppTheme } from '../../theme/theme'
-import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
-
-function Figure({
-    label,
-    value,
-    isWide = false,
-}: Readonly<{ label: string; value: string; isWide?: boolean }>): ReactNode {
-    const { colors } = useAppTheme()
-    return (
-        <View
-            accessible
-            role="group"
-            aria-label={`${label} ${value}`}
-            style={[styles.figure, isWide && styles.wideFigure]}
-        >
-            <Text variant="labelMedium" style={[styles.text, { color: colors.onSurfaceVariant }]}>
-                {label}
-            </Text>
-            <Text variant="titleLarge" style={styles.text}>
-                {value}
-            </Text>
-        </View>
-    )
-}
+import { SPACING } from '../../theme/tokens'
 
 export function ReportFigures({
     data: { report, pay, previousTotalMinutes },
@@ -47,19 +23,28 @@ export function ReportFigures({
             <View style={styles.grid}>
                 {pay && (
                     <Figure
-                        isWide={!hasOvertime}
+                        style={hasOvertime ? styles.half : styles.whole}
                         label={t('reports.earnings')}
                         value={formatMoney(formatter, pay.amountMinorUnits, currencyCode)}
                     />
                 )}
                 {pay && hasOvertime && (
-                    <Figure label={t('reports.overtime')} value={formatDuration(pay.overtimeMs)} />
+                    <Figure
+                        style={styles.half}
+                        label={t('reports.overtime')}
+                        value={formatDuration(pay.overtimeMs)}
+                    />
                 )}
                 <Figure
+                    style={styles.half}
                     label={t('reports.average')}
                     value={formatDuration(getAveragePerWorkedDayMs(report))}
                 />
-                <Figure label={t('reports.change')} value={formatSignedDuration(changeMs)} />
+                <Figure
+                    style={styles.half}
+                    label={t('reports.change')}
+                    value={formatSignedDuration(changeMs)}
+                />
             </View>
         </Section>
     )
@@ -72,7 +57,6 @@ const styles = StyleSheet.create({
         rowGap: SPACING.md,
         paddingVertical: SPACING.md,
     },
-    figure: { flexGrow: 1, minWidth: '50%', paddingHorizontal: SPACING.sm },
-    wideFigure: { minWidth: '100%' },
-    text: { ...TABULAR_DIGITS, textAlign: 'center' },
+    half: { minWidth: '50%' },
+    whole: { minWidth: '100%' },
 })
