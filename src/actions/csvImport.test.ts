@@ -98,7 +98,7 @@ describe('previewCsvImport', () => {
         expect(preview).toMatchObject({ newActivities: [], warnings: [], hasUnnamedRows: false })
     })
 
-    it('repeats the colours after twelve new activities', async () => {
+    it('repeats the colors after twelve new activities', async () => {
         const text = buildLongFile(13, (index) => `Client ${index}`)
 
         const { newActivities } = await loadPreview(await createTestContext(), text)
@@ -139,6 +139,31 @@ describe('skipped rows', () => {
     ])('include %s as overlapping', async (row) => {
         expect(await listSkippedRows(buildMorning(), row)).toEqual([
             { line: 2, code: 'overlapsEntry', otherStartAt: parseTime('2026-06-01 09:00:40') },
+        ])
+    })
+
+    it.each([
+        ['09:00', '12:30'],
+        ['13:00', '17:00'],
+    ])(
+        'include a row with a break as overlapping if only %s to %s is stored',
+        async (start, end) => {
+            const entry = buildEntry({ start: `2026-06-01 ${start}`, end: `2026-06-01 ${end}` })
+
+            expect(await listSkippedRows([entry], '2026-06-01,Work,09:00,17:00,30')).toEqual([
+                { line: 2, code: 'overlapsEntry', otherStartAt: entry.startAt },
+            ])
+        },
+    )
+
+    it('include a row with a break as stored if both parts are', async () => {
+        const entries = [
+            buildEntry({ start: '2026-06-01 09:00', end: '2026-06-01 12:30' }),
+            buildEntry({ start: '2026-06-01 13:00', end: '2026-06-01 17:00' }),
+        ]
+
+        expect(await listSkippedRows(entries, '2026-06-01,Work,09:00,17:00,30')).toEqual([
+            { line: 2, code: 'alreadyStored' },
         ])
     })
 
@@ -346,7 +371,8 @@ describe('properties', () => {
         ).length
     }
 
-    it('crowded rows are each imported or listed, never overlap, and add nothing the second time', async () => {
+    /** Imports generated files of rows within one hour, and calls `checkImport` after each. */
+    async function checkDenseImports(checkImport) {
         const rowArbitrary = fc
             .tuple(
                 fc.nat(3600),
@@ -370,19 +396,38 @@ describe('properties', () => {
                     await importCsvRows(context, preview.rows)
 
                     const entries = await listAllEntries(context)
-                    const importedLineCount = new Set(preview.rows.map((row) => row.line)).size
-                    expect(
-                        importedLineCount + preview.skippedRows.length + preview.errors.length,
-                    ).toBe(rows.length)
-                    expect(
-                        entries.reduce((sumMs, entry) => sumMs + entry.endAt - entry.startAt, 0),
-                    ).toBe(preview.totalMs)
-                    expect(countOverlaps(entries)).toBe(0)
-                    expect((await loadPreview(context, text)).rows).toEqual([])
+                    await checkImport({ context, text, rowCount: rows.length, preview, entries })
                 },
             ),
             { seed: SEED, numRuns: 150 },
         )
+    }
+
+    it('each row is imported or listed', async () => {
+        await checkDenseImports(({ preview: { rows, skippedRows, errors }, rowCount }) => {
+            const importedLineCount = new Set(rows.map((row) => row.line)).size
+            expect(importedLineCount + skippedRows.length + errors.length).toBe(rowCount)
+        })
+    })
+
+    it('the stored time equals the previewed total', async () => {
+        await checkDenseImports(({ preview, entries }) => {
+            expect(entries.reduce((sumMs, entry) => sumMs + entry.endAt - entry.startAt, 0)).toBe(
+                preview.totalMs,
+            )
+        })
+    })
+
+    it('imported entries never overlap', async () => {
+        await checkDenseImports(({ entries }) => {
+            expect(countOverlaps(entries)).toBe(0)
+        })
+    })
+
+    it('a second import adds nothing', async () => {
+        await checkDenseImports(async ({ context, text }) => {
+            expect((await loadPreview(context, text)).rows).toEqual([])
+        })
     })
 
     it('a damaged sample is refused or imported exactly as previewed', async () => {

@@ -39,7 +39,7 @@ function listNewActivities(
     for (const name of new Set(rows.map((row) => row.activityName))) {
         if (knownKeys.has(foldCase(name))) continue
         knownKeys.add(foldCase(name))
-        // Repeating the first round of colours keeps a file with thousands of names linear.
+        // Repeating the first round of colors keeps a file with thousands of names linear.
         const color =
             newActivities.at(-ACTIVITY_COLORS.length)?.color ??
             pickUnusedColor([...storedActivities, ...newActivities])

@@ -72,17 +72,22 @@ function snapStart(row: ImportRow, neighbors: readonly OccupiedRange[]): ImportR
     return startAt > row.startAt && startAt < row.endAt ? { ...row, startAt } : row
 }
 
-function findSkipReason(
+/** A row is a duplicate only if each of its `parts` is. */
+function findDuplicateReason(
+    parts: readonly ImportRow[],
+    neighbors: readonly OccupiedRange[],
+): SkipReason | null {
+    const matches = parts.map((part) => neighbors.find((neighbor) => isSameEntry(part, neighbor)))
+    if (!matches.every((match) => match !== undefined)) return null
+    const otherLine = getItem(matches, 0).line
+    return otherLine === null ? { code: 'alreadyStored' } : { code: 'repeatsRow', otherLine }
+}
+
+function findConflictReason(
     row: ImportRow,
     neighbors: readonly OccupiedRange[],
     nowMs: number,
 ): SkipReason | null {
-    const sameEntry = neighbors.find((neighbor) => isSameEntry(row, neighbor))
-    if (sameEntry) {
-        const otherLine = sameEntry.line
-        return otherLine === null ? { code: 'alreadyStored' } : { code: 'repeatsRow', otherLine }
-    }
-
     const rangeError = findRangeError(
         { startAt: row.startAt, endAt: row.endAt, source: 'manual' },
         nowMs,
@@ -106,22 +111,26 @@ export function planImport(
     nowMs: number,
 ): ImportPlan {
     const plan: ImportPlan = { acceptedRows: [], skippedRows: [] }
-    const groups = groupByLine(rows).sort((a, b) => getItem(a, 0).startAt - getItem(b, 0).startAt)
+    const groups = groupByLine(rows).sort(
+        (first, second) => getItem(first, 0).startAt - getItem(second, 0).startAt,
+    )
     let neighbors: OccupiedRange[] = []
     let storedIndex = 0
 
     for (const parts of groups) {
         const row = { ...getItem(parts, 0), endAt: getItem(parts, parts.length - 1).endAt }
-        // A mistyped year must not make every stored entry a neighbour of the rows that follow.
+        // A mistyped year must not make every stored entry a neighbor of the rows that follow.
         const isTooLong = parts.some((part) => part.endAt - part.startAt > DAY_MS)
-        const horizonMs = isTooLong ? row.startAt + MINUTE_MS : row.endAt
-        while ((storedRanges[storedIndex]?.startAt ?? Infinity) < horizonMs) {
+        const scanEndAt = isTooLong ? row.startAt + MINUTE_MS : row.endAt
+        while ((storedRanges[storedIndex]?.startAt ?? Infinity) < scanEndAt) {
             neighbors.push(getItem(storedRanges, storedIndex))
             storedIndex += 1
         }
         neighbors = neighbors.filter((neighbor) => neighbor.endAt > row.startAt)
 
-        const reason = parts.map((part) => findSkipReason(part, neighbors, nowMs)).find(Boolean)
+        const reason =
+            findDuplicateReason(parts, neighbors) ??
+            parts.map((part) => findConflictReason(part, neighbors, nowMs)).find(Boolean)
         if (reason) {
             plan.skippedRows.push({ ...reason, row })
             continue
@@ -133,6 +142,6 @@ export function planImport(
             neighbors.push({ startAt, endAt, line, activityKey: foldCase(activityName) })
         }
     }
-    plan.skippedRows.sort((a, b) => a.row.line - b.row.line)
+    plan.skippedRows.sort((first, second) => first.row.line - second.row.line)
     return plan
 }

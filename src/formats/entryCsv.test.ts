@@ -120,6 +120,30 @@ describe('the header', () => {
         expect(parseEntryCsv(text)).toEqual({ status: 'refused', rows: [], errors: [error] })
     })
 
+    it.each([
+        ['Start,End,Start PM,End PM', 'Start PM'],
+        ['Beginn,Ende,Beginn Nachmittag,Ende Nachmittag', 'Beginn Nachmittag'],
+        ['Von,Bis,Nachmittag von,Nachmittag bis', 'Nachmittag von'],
+        ['In,Out,PM In,PM Out', 'PM In'],
+        ['Start (scheduled),End (scheduled),Clock in,Clock out', 'Clock in'],
+    ])('%s refuses the file for the times under %s', (titles, value) => {
+        const { errors } = parseCsvLines([`Date,${titles}`, '2026-04-14,09:00,12:00,13:00,17:00'])
+
+        expect(errors).toEqual([{ line: 1, code: 'unsupportedColumn', value }])
+    })
+
+    it.each([
+        ['Start location', 'Depot'],
+        ['Start PM', ''],
+        ['Amount in USD', '12.50'],
+        ['Created at', '17:05'],
+        ['Overtime in hours', '1.50'],
+    ])('ignores the column %s with the value "%s"', (title, value) => {
+        expect(
+            parseCsvLines([`Date,Start,End,${title}`, `2026-04-14,09:00,12:00,${value}`]),
+        ).toMatchObject({ rows: { length: 1 }, ignoredColumnTitles: [title] })
+    })
+
     it('lists the columns that are not imported', () => {
         expect(parseEntryCsv(readCsvSample('toggl-stop'))).toMatchObject({
             ignoredColumnTitles: ['Member', 'Email', 'Tags'],
@@ -187,6 +211,43 @@ describe('quotes and lines', () => {
             })
         },
     )
+
+    it.each([
+        [HEADER, '2026-04-14,A,09:00,17:00,"open', '2026-04-15,A,09:00,17:00,pipe 3"'],
+        [HEADER, '2026-04-14,A,9.00,17.00,"', '2026-04-15,A,9.00,17.00,"'],
+        [HEADER, '2026-04-14,",09:00,17:00', '2026-04-15,",09:00,17:00'],
+        [HEADER, '2026-04-14,"A, B",09:00,17:00,"', '2026-04-15,A,09:00,17:00,"'],
+        [HEADER, 'Total,,,,"', '2026-04-15,A,09:00,17:00,"'],
+    ])('under %s reports both of the lines %s and %s', (header, firstRow, secondRow) => {
+        expect(parseCsvLines([header, firstRow, secondRow])).toMatchObject({
+            rows: [],
+            errors: [
+                { line: 2, code: 'joinedByQuotes', value: firstRow },
+                { line: 3, code: 'joinedByQuotes', value: secondRow },
+            ],
+        })
+    })
+
+    it('reports a row between two stray quotes', () => {
+        const { errors } = parseCsvLines([
+            HEADER,
+            '2026-04-14,A,09:00,17:00,"open',
+            '',
+            '2026-04-15,A,09:00,17:00,plain',
+            '2026-04-16,A,09:00,17:00,pipe 3"',
+        ])
+
+        expect(errors).toMatchObject([2, 4, 5].map((line) => ({ line, code: 'joinedByQuotes' })))
+    })
+
+    it('reads a multi-line note that precedes the times', () => {
+        expect(
+            parseCsvLines(['Note,Date,Start,End', '"one', 'two",2026-04-14,09:00,17:00']),
+        ).toMatchObject({
+            rows: [{ note: 'one\ntwo' }],
+            errors: [],
+        })
+    })
 
     it.each([
         [HEADER, '2026-04-14,A,09:00,10:00,Menu, draft'],
@@ -286,20 +347,51 @@ describe('names and notes', () => {
         })
     })
 
-    it('keeps over-long names that begin alike apart', () => {
-        const rows = ['north', 'south', 'NORTH'].map(
-            (branch) =>
-                `2026-04-14,Spring campaign for the municipal library ${branch},09:00,10:00`,
-        )
-
-        expect(parseCsvLines([HEADER, ...rows])).toMatchObject({
-            rows: [
-                { activityName: 'Spring campaign for the municipa…' },
-                { activityName: 'Spring campaign for the municipa…2' },
-                { activityName: 'Spring campaign for the municipa…' },
-            ],
-            warnings: [2, 3, 4].map((line) => ({ line, code: 'nameShortened' })),
+    it.each([
+        ['north', 'Spring campaign for the municipa… fxewbo'],
+        ['NORTH', 'Spring campaign for the municipa… fxewbo'],
+        ['south', 'Spring campaign for the municipa… 6razdn'],
+    ])('shortens an over-long name that ends in %s to %s', (branch, activityName) => {
+        expect(parseText(`Spring campaign for the municipal library ${branch}`, '')).toMatchObject({
+            rows: [{ activityName }],
+            warnings: [{ line: 2, code: 'nameShortened' }],
         })
+    })
+})
+
+describe('clients', () => {
+    const parseProjects = (...rows) =>
+        parseCsvLines([
+            'Project,Client,Start,Hours',
+            ...rows.map((row) => `${row},2026-04-14 09:00,1`),
+        ])
+
+    it.each([
+        [
+            ['Web,Acme', 'web,Globex', 'Logo,Acme'],
+            ['Web (Acme)', 'web (Globex)', 'Logo'],
+        ],
+        [
+            ['Web,Acme', 'Web,'],
+            ['Web (Acme)', 'Web'],
+        ],
+        [
+            ['Web,Acme', 'Web,ACME'],
+            ['Web', 'Web'],
+        ],
+        [
+            [',Acme', ',Globex'],
+            ['Acme', 'Globex'],
+        ],
+    ])('of %j give the activities %j', (rows, names) => {
+        expect(parseProjects(...rows).rows.map((row) => row.activityName)).toEqual(names)
+    })
+
+    it.each([
+        ['Web,Acme', ['Client']],
+        ['Web,Globex', []],
+    ])('of Web,Acme and %s leave the ignored columns %j', (row, ignoredColumnTitles) => {
+        expect(parseProjects('Web,Acme', row)).toMatchObject({ ignoredColumnTitles })
     })
 })
 

@@ -1,8 +1,10 @@
 import { getItem } from '../domain/array'
 import type { ImportRow } from '../domain/importPlan'
-import { listUnassignedColumns } from './csv/columns'
+import { listUnassignedColumns, namesStartOrEnd } from './csv/columns'
 import { inferConventions } from './csv/conventions'
+import { readDottedRowTimes } from './csv/dottedDurations'
 import { findHeader, type Header } from './csv/header'
+import { listEntriesAboveHeader, listRowsJoinedByQuotes } from './csv/misplacedRows'
 import {
     FileError,
     RowError,
@@ -12,16 +14,16 @@ import {
     type WarningCode,
 } from './csv/problems'
 import { readRecords, splitLines } from './csv/records'
-import { createRowTextReader } from './csv/rowText'
+import { findMultiClientKeys, readRowText } from './csv/rowText'
 import { readRowTimes } from './csv/rowTimes'
-import type { DateOrder } from './csv/writtenDate'
+import type { DateOrder } from './csv/parsedDate'
 import {
     classifyRow,
     hasShiftedCells,
-    readWrittenRow,
-    resemblesEntry,
-    type WrittenRow,
-} from './csv/writtenRow'
+    readRawRow,
+    refuseExtraTimes,
+    type RawRow,
+} from './csv/rawRow'
 
 export interface EntryCsvOptions {
     /** The order of day and month in dates such as 03/04/2026. By default the file has to show it. */
@@ -41,8 +43,8 @@ export type EntryCsvResult =
     EntryCsvContent | { status: 'refused'; rows: []; errors: [CsvProblem<FileErrorCode>] }
 
 const ROWS_PER_STEP = 500
-/** The share of the time that splitting the text into cells takes. */
-const FIRST_PASS_SHARE = 0.8
+/** The fraction of the time that splitting the text into cells takes. */
+const FIRST_PASS_FRACTION = 0.8
 
 function collectRowError(content: EntryCsvContent, line: number, readRow: () => void): void {
     try {
@@ -53,55 +55,62 @@ function collectRowError(content: EntryCsvContent, line: number, readRow: () => 
     }
 }
 
-function listEntriesAboveHeader(
-    lines: readonly string[],
-    header: Header,
-): CsvProblem<RowErrorCode>[] {
-    return [...readRecords(lines.slice(0, header.line - 1), header.delimiter)]
-        .filter(({ cells }) => cells !== null && resemblesEntry(cells, header))
-        .map(({ line }) => ({ line, code: 'aboveHeader', value: getItem(lines, line - 1) }))
+/** The client column is imported only where it is part of an activity's name. */
+function listIgnoredTitles({ titles, columns }: Header, isClientImported: boolean): string[] {
+    const importedColumns = { ...columns }
+    if (!isClientImported) delete importedColumns.client
+    return listUnassignedColumns(titles, importedColumns).map((column) => column.title)
 }
 
 function* readContent(text: string, options: EntryCsvOptions): Generator<number, EntryCsvContent> {
     const lines = splitLines(text)
     const header = findHeader(lines)
-    const ignoredColumns = listUnassignedColumns(header.titles, header.columns)
+    const extraColumns = listUnassignedColumns(header.titles, header.columns).filter(
+        namesStartOrEnd,
+    )
     const content: EntryCsvContent = {
         status: 'read',
         rows: [],
         errors: listEntriesAboveHeader(lines, header),
         warnings: [],
-        ignoredColumnTitles: ignoredColumns.map((column) => column.title),
+        ignoredColumnTitles: [],
     }
 
-    const writtenRows: WrittenRow[] = []
+    const rawRows: RawRow[] = []
     let recordCount = 0
     for (const { line, cells } of readRecords(lines, header.delimiter, header.line - 1)) {
         recordCount += 1
-        if (recordCount % ROWS_PER_STEP === 0) yield (FIRST_PASS_SHARE * line) / lines.length
+        if (recordCount % ROWS_PER_STEP === 0) yield (FIRST_PASS_FRACTION * line) / lines.length
         collectRowError(content, line, () => {
             if (cells === null) throw new RowError('unclosedQuote', getItem(lines, line - 1))
+            const joinedRows = listRowsJoinedByQuotes(cells, line, lines, header)
+            content.errors.push(...joinedRows)
+            if (joinedRows.length > 0) return
+
             const kind = classifyRow(cells, line, header)
             if (kind === 'totals') content.warnings.push({ line, code: 'totalsRow', value: '' })
             if (kind !== 'entry') return
             if (hasShiftedCells(cells, header))
                 throw new RowError('tooManyCells', getItem(lines, line - 1))
-            writtenRows.push(readWrittenRow(cells, line, header))
+            refuseExtraTimes(cells, extraColumns, header)
+            rawRows.push(readRawRow(cells, line, header))
         })
     }
-    if (writtenRows.length === 0 && content.errors.length === 0) {
+    if (rawRows.length === 0 && content.errors.length === 0) {
         throw new FileError({ line: header.line, code: 'noRows', value: '' })
     }
 
-    const conventions = inferConventions(writtenRows, header.columns, options.dateOrder)
-    const readRowText = createRowTextReader()
-    for (const [index, row] of writtenRows.entries()) {
+    const conventions = inferConventions(rawRows, header.columns, options.dateOrder)
+    const readTimes = conventions.hasDottedTimes ? readDottedRowTimes : readRowTimes
+    const multiClientKeys = findMultiClientKeys(rawRows)
+    content.ignoredColumnTitles = listIgnoredTitles(header, multiClientKeys.size > 0)
+    for (const [index, row] of rawRows.entries()) {
         if ((index + 1) % ROWS_PER_STEP === 0) {
-            yield FIRST_PASS_SHARE + ((1 - FIRST_PASS_SHARE) * index) / writtenRows.length
+            yield FIRST_PASS_FRACTION + ((1 - FIRST_PASS_FRACTION) * index) / rawRows.length
         }
         collectRowError(content, row.line, () => {
-            const { ranges, warnings: timeWarnings } = readRowTimes(row, conventions)
-            const { activityName, note, warnings: textWarnings } = readRowText(row)
+            const { ranges, warnings: timeWarnings } = readTimes(row, conventions)
+            const { activityName, note, warnings: textWarnings } = readRowText(row, multiClientKeys)
             content.warnings.push(...timeWarnings, ...textWarnings)
             content.rows.push(
                 ...ranges.map(({ startAt, endAt }, rangeIndex) => ({
@@ -114,8 +123,8 @@ function* readContent(text: string, options: EntryCsvOptions): Generator<number,
             )
         })
     }
-    content.errors.sort((a, b) => a.line - b.line)
-    content.warnings.sort((a, b) => a.line - b.line)
+    content.errors.sort((first, second) => first.line - second.line)
+    content.warnings.sort((first, second) => first.line - second.line)
     return content
 }
 

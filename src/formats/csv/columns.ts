@@ -8,6 +8,7 @@ import { foldForSearch } from '../../domain/text'
 const NAMES_BY_ROLE = {
     activity:
         'activity, activity name, tatigkeit, taetigkeit, aktivitat, project, project name, projekt, job, task, aufgabe, client, customer, kunde',
+    client: 'client, client name, customer, kunde',
     note: 'note, notes, description, comment, comments, notiz, notizen, beschreibung, kommentar, bemerkung, bemerkungen, anmerkung, memo, remarks, details',
     type: 'type, typ',
     date: 'start date, date started, startdatum, date, work date, datum, day, tag',
@@ -16,11 +17,11 @@ const NAMES_BY_ROLE = {
     end: 'end time, stop time, time ended, end, stop, ended, ended at, end at, end date time, finish, finish time, clock out, time out, out, to, until, endzeit, ende, arbeitsende, bis, gehen, end date, stop date, enddatum',
     duration:
         'duration, dauer, worked, time worked, work time, arbeitszeit, arbeitsstunden, hours, total, summe, gesamt',
-    break: 'break, breaks, break time, break duration, unpaid break, lunch, lunch break, pause, pausen, pausenzeit, pausendauer, mittagspause',
+    break: 'break, breaks, break time, break duration, unpaid break, lunch, lunch break, meal, meal break, meal period, pause, pausen, pausenzeit, pausendauer, mittagspause',
     breakStart:
-        'break start, break from, break out, lunch start, lunch out, pause von, pause beginn, pausenbeginn',
+        'break start, break from, break out, lunch start, lunch out, meal start, meal out, pause von, pause beginn, pausenbeginn',
     breakEnd:
-        'break end, break to, break in, lunch end, lunch in, pause bis, pause ende, pausenende',
+        'break end, break to, break in, lunch end, lunch in, meal end, meal in, pause bis, pause ende, pausenende',
 } as const
 
 export type Role = keyof typeof NAMES_BY_ROLE
@@ -44,7 +45,11 @@ const UNITS = [
     { pattern: /^(S|SECS?|SECONDS|SEKUNDEN)$/, unitMs: SECOND_MS },
 ]
 
-const BREAK_TITLE = /BREAK(?!DOWN)|LUNCH|PAUSE/
+const BREAK_TITLE = /BREAK(?!DOWN)|LUNCH|MEAL|PAUSE/
+const START_OR_END_WORD = /START|BEGIN|ANFANG|\b(END|ENDED?|ENDZEIT|ARBEITSENDE|STOP|FINISH)\b/
+const DIRECTION_WORD = /\b(OUT|FROM|TO|UNTIL|VON|BIS|KOMMEN|GEHEN)\b/
+/** Matches "PM in" and "Time in PM", but not "Amount in USD". */
+const CLOCK_IN_WORD = /(?:^IN\b)|\b(?:CLOCK|TIME|PUNCH) ?IN\b|(?:\bIN$)/
 
 function getUnitMs(word: string): number | undefined {
     return UNITS.find((unit) => unit.pattern.test(word))?.unitMs
@@ -94,6 +99,12 @@ export function listUnassignedColumns(titles: readonly string[], columns: Column
     return titles
         .map(describeColumn)
         .filter((column) => column.title !== '' && !assignedIndexes.includes(column.index))
+}
+
+/** True for "Start PM", but also for "Start location": only the cells show whether it holds times. */
+export function namesStartOrEnd({ title }: Column): boolean {
+    const words = splitWords(foldForSearch(title)).join(' ')
+    return [START_OR_END_WORD, DIRECTION_WORD, CLOCK_IN_WORD].some((pattern) => pattern.test(words))
 }
 
 /**

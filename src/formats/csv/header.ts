@@ -16,8 +16,8 @@ const MAX_HEADER_LINE = 50
 /** Keeps a file that is one huge line, such as minified JSON, from being parsed once per delimiter. */
 const MAX_HEADER_LENGTH = 4000
 
-function countRoles(columns: Columns): number {
-    return Object.keys(columns).length
+function countAssignedColumns(columns: Columns): number {
+    return new Set(Object.values(columns).map((column) => column.index)).size
 }
 
 function isComplete({ start, end, duration }: Columns): boolean {
@@ -43,11 +43,15 @@ function listCandidates(lines: readonly string[]): Header[] {
             const titles = cells ?? []
             return { line, delimiter, titles, columns: assignRoles(titles) }
         }),
-    ).sort((a, b) => countRoles(b.columns) - countRoles(a.columns) || a.line - b.line)
+    ).sort(
+        (first, second) =>
+            countAssignedColumns(second.columns) - countAssignedColumns(first.columns) ||
+            first.line - second.line,
+    )
 }
 
 function explainMissingHeader(lines: readonly string[], bestCandidate?: Header): FileError {
-    if (bestCandidate && countRoles(bestCandidate.columns) >= 2) {
+    if (bestCandidate && countAssignedColumns(bestCandidate.columns) >= 2) {
         const { line, columns, titles } = bestCandidate
         const code = columns.start ? 'noEndColumn' : 'noStartColumn'
         return new FileError({ line, code, value: titles.filter(Boolean).join(', ') })
@@ -64,7 +68,11 @@ export function findHeader(lines: readonly string[]): Header {
     const candidates = listCandidates(lines)
     const [header] = candidates
         .filter((candidate) => isComplete(candidate.columns))
-        .sort((a, b) => Number(hasDateCell(a)) - Number(hasDateCell(b)) || a.line - b.line)
+        .sort(
+            (first, second) =>
+                Number(hasDateCell(first)) - Number(hasDateCell(second)) ||
+                first.line - second.line,
+        )
     if (!header) throw explainMissingHeader(lines, candidates[0])
 
     const unsupportedColumn = findUnsupportedColumn(

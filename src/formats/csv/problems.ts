@@ -21,6 +21,7 @@ export type FileErrorCode =
 /** One row cannot be read. */
 export type RowErrorCode =
     | 'unclosedQuote'
+    | 'joinedByQuotes'
     | 'tooManyCells'
     | 'aboveHeader'
     | 'breakRow'

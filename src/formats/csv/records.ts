@@ -47,13 +47,13 @@ function parseLines(lines: readonly string[], options: CsvParse.Options): Batch 
     }
 }
 
-function countLines(cells: readonly string[]): number {
+export function countLines(cells: readonly string[]): number {
     return cells.join('').split('\n').length
 }
 
 /**
- * Parses in batches, so that the caller can report progress and a malformed line costs only itself.
- * Only a correctly quoted record may span lines: otherwise a stray quote would absorb the rows after it.
+ * Parses in batches, so that the caller can report progress and parsing resumes after a malformed line.
+ * Only a correctly quoted record may span lines: otherwise a stray quote would join the following rows into one cell.
  * The batch size restarts at 1 after a malformed line, which keeps the time linear when all are malformed.
  */
 export function* readRecords(

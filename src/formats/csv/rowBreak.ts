@@ -4,11 +4,11 @@ import { getLocalDate } from '../../domain/localDate'
 import type { TimeRange } from '../../domain/types'
 import { floorToMinute } from '../../domain/wallTimeInput'
 import { MAX_BREAK_HOURS, type Conventions } from './conventions'
-import { listReadingsFrom, readTime } from './instants'
+import { listInstantCandidatesFrom, readTime } from './instants'
 import { RowError } from './problems'
 import type { Timestamp } from './timestamp'
-import { parseDurationMs, parsePlainNumber } from './writtenDuration'
-import type { WrittenRow } from './writtenRow'
+import { parseDurationMs, parsePlainNumber } from './parsedDuration'
+import type { RawRow } from './rawRow'
 
 export interface RowBreak {
     durationMs: number
@@ -20,23 +20,23 @@ export interface RowBreak {
 /** A multiple of every rounding increment, so that the two parts round to the same total as the whole. */
 const SPLIT_INCREMENT_MS = 30 * MINUTE_MS
 
-function readBreakTimes(row: WrittenRow, rowStartAt: number, conventions: Conventions): RowBreak {
+function readBreakTimes(row: RawRow, rowStartAt: number, conventions: Conventions): RowBreak {
     const text = `${row.breakStart.text}–${row.breakEnd.text}`
     const readInstant = (timestamp: Timestamp, fromMs: number): number => {
         if (timestamp.text === '') throw new RowError('invalidBreak', text)
         const time = readTime(timestamp, conventions)
-        const { instantMs, doubt } = getItem(
-            listReadingsFrom(fromMs, getLocalDate(fromMs), time),
+        const { instantMs, ambiguity } = getItem(
+            listInstantCandidatesFrom(fromMs, getLocalDate(fromMs), time),
             0,
         )
-        if (doubt) throw new RowError(doubt, timestamp.text)
+        if (ambiguity) throw new RowError(ambiguity, timestamp.text)
         return instantMs
     }
     const startAt = readInstant(row.breakStart, rowStartAt)
     return { startAt, durationMs: readInstant(row.breakEnd, startAt) - startAt, text }
 }
 
-export function readBreak(row: WrittenRow, rowStartAt: number, conventions: Conventions): RowBreak {
+export function readBreak(row: RawRow, rowStartAt: number, conventions: Conventions): RowBreak {
     if (row.breakStart.text !== '' || row.breakEnd.text !== '') {
         return readBreakTimes(row, rowStartAt, conventions)
     }

@@ -2,7 +2,7 @@ import { normalizeActivityName } from '../../domain/activity'
 import { MAX_ACTIVITY_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits'
 import { foldCase } from '../../domain/text'
 import type { CsvProblem, WarningCode } from './problems'
-import type { WrittenRow } from './writtenRow'
+import type { RawRow } from './rawRow'
 
 interface RowText {
     activityName: string
@@ -10,8 +10,10 @@ interface RowText {
     warnings: CsvProblem<WarningCode>[]
 }
 
-/** Room to number as many names as a file can hold. */
-const NUMBER_SUFFIX_LENGTH = 7
+const HASH_LENGTH = 6
+/** The largest prime that fits in 31 bits, and so in HASH_LENGTH base-36 digits. */
+const HASH_MODULUS = 2 ** 31 - 1
+const HASH_MULTIPLIER = 65599
 
 /** Never ends in the first half of a surrogate pair. */
 export function shortenText(text: string, maxLength: number): string {
@@ -19,37 +21,52 @@ export function shortenText(text: string, maxLength: number): string {
     return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`
 }
 
-/** The returned function numbers long names that begin alike, so that they stay separate activities. */
-function createNameShortener(): (name: string) => string {
-    const shortNameByFoldedName = new Map<string, string>()
-    const countByFoldedPrefix = new Map<string, number>()
-    return (name) => {
-        const knownShortName = shortNameByFoldedName.get(foldCase(name))
-        if (knownShortName !== undefined) return knownShortName
-
-        const prefix = shortenText(name, MAX_ACTIVITY_NAME_LENGTH - NUMBER_SUFFIX_LENGTH)
-        const count = (countByFoldedPrefix.get(foldCase(prefix)) ?? 0) + 1
-        const shortName = count === 1 ? prefix : `${prefix}${count}`
-        countByFoldedPrefix.set(foldCase(prefix), count)
-        shortNameByFoldedName.set(foldCase(name), shortName)
-        return shortName
+/** Ends in a hash of the full name, so that a name gets the same short form in every file. */
+function shortenName(name: string): string {
+    const key = foldCase(name)
+    let hash = 0
+    for (let index = 0; index < key.length; index += 1) {
+        hash = (hash * HASH_MULTIPLIER + key.charCodeAt(index)) % HASH_MODULUS
     }
+    const suffix = ` ${hash.toString(36).padStart(HASH_LENGTH, '0')}`
+    return shortenText(name, MAX_ACTIVITY_NAME_LENGTH - suffix.length) + suffix
 }
 
-/** The returned function fits a row's activity name and note into the app's limits. */
-export function createRowTextReader(): (row: WrittenRow) => RowText {
-    const shortenName = createNameShortener()
-    return ({ line, activity, note }) => {
-        const warnings: CsvProblem<WarningCode>[] = []
-        const name = normalizeActivityName(activity)
-        const isNameTooLong = name.length > MAX_ACTIVITY_NAME_LENGTH
-        if (isNameTooLong) warnings.push({ line, code: 'nameShortened', value: name })
-        if (note.length > MAX_NOTE_LENGTH)
-            warnings.push({ line, code: 'noteShortened', value: note })
-        return {
-            activityName: isNameTooLong ? shortenName(name) : name,
-            note: note === '' ? null : shortenText(note, MAX_NOTE_LENGTH),
-            warnings,
+function getNameKey(name: string): string {
+    return foldCase(normalizeActivityName(name))
+}
+
+/** The keys of the activity names that occur under more than one client. No client counts as one. */
+export function findMultiClientKeys(rows: readonly RawRow[]): Set<string> {
+    const firstClientByKey = new Map<string, string>()
+    const multiClientKeys = new Set<string>()
+    for (const { activity, client } of rows) {
+        const key = getNameKey(activity)
+        const firstClient = firstClientByKey.get(key) ?? client
+        firstClientByKey.set(key, firstClient)
+        if (client !== firstClient && getNameKey(client) !== getNameKey(firstClient)) {
+            multiClientKeys.add(key)
         }
+    }
+    return multiClientKeys
+}
+
+function getFullName({ activity, client }: RawRow, multiClientKeys: ReadonlySet<string>): string {
+    if (client === '' || !multiClientKeys.has(getNameKey(activity))) return activity
+    return activity === '' ? client : `${activity} (${client})`
+}
+
+/** Fits the row's activity name and note into the app's limits. */
+export function readRowText(row: RawRow, multiClientKeys: ReadonlySet<string>): RowText {
+    const { line, note } = row
+    const warnings: CsvProblem<WarningCode>[] = []
+    const name = normalizeActivityName(getFullName(row, multiClientKeys))
+    const isNameTooLong = name.length > MAX_ACTIVITY_NAME_LENGTH
+    if (isNameTooLong) warnings.push({ line, code: 'nameShortened', value: name })
+    if (note.length > MAX_NOTE_LENGTH) warnings.push({ line, code: 'noteShortened', value: note })
+    return {
+        activityName: isNameTooLong ? shortenName(name) : name,
+        note: note === '' ? null : shortenText(note, MAX_NOTE_LENGTH),
+        warnings,
     }
 }

@@ -257,6 +257,18 @@ describe('a break', () => {
         ])
     })
 
+    it('is read from meal columns', () => {
+        const { rows } = parseCsvLines([
+            'Date,Time In,Meal Out,Meal In,Time Out',
+            '2026-04-14,09:00,12:00,13:00,17:00',
+        ])
+
+        expect(rows).toMatchObject([
+            buildRange('2026-04-14 09:00', '2026-04-14 12:00'),
+            buildRange('2026-04-14 13:00', '2026-04-14 17:00'),
+        ])
+    })
+
     it('with its own times splits the row there', () => {
         expect(parseBreakTimes('2026-04-14,22:00,01:45,02:15,06:00')).toMatchObject({
             rows: [

@@ -3,27 +3,33 @@ import { addDays } from '../../domain/localDate'
 import type { LocalDate, TimeRange } from '../../domain/types'
 import { getTimeOfDay } from '../../domain/wallTime'
 import type { Conventions } from './conventions'
-import { listReadings, listReadingsFrom, readDate, readTime, type Reading } from './instants'
+import {
+    listInstantCandidates,
+    listInstantCandidatesFrom,
+    readDate,
+    readTime,
+    type InstantCandidate,
+} from './instants'
 import { RowError, type CsvProblem, type WarningCode } from './problems'
 import { readBreak, splitAtBreak, type RowBreak } from './rowBreak'
-import type { WrittenTime } from './timestamp'
-import { parseDurationMs, parsePlainNumber } from './writtenDuration'
-import type { WrittenRow } from './writtenRow'
+import type { ParsedTime } from './timestamp'
+import { parseDurationMs, parsePlainNumber } from './parsedDuration'
+import type { RawRow } from './rawRow'
 
-interface RowTimes {
+export interface RowTimes {
     /** Two if the row has a break. */
     ranges: TimeRange[]
     warnings: CsvProblem<WarningCode>[]
 }
 
 /** One way to read a row's start and end. */
-interface Candidate extends TimeRange {
-    doubt: Reading['doubt']
+interface RangeCandidate extends TimeRange {
+    ambiguity: InstantCandidate['ambiguity']
 }
 
 interface RowStart {
     date: LocalDate
-    time: WrittenTime
+    time: ParsedTime
 }
 
 const HALF_DAY_MS = 12 * HOUR_MS
@@ -37,7 +43,7 @@ const ROUNDING_TOLERANCE_MS = 15 * MINUTE_MS
 const BREAK_TYPE = /^(break|pause)$/i
 const IN_PROGRESS = /^(in progress|running|läuft)$/i
 
-function describeTimes({ start, end }: WrittenRow): string {
+function describeTimes({ start, end }: RawRow): string {
     return end.text === '' ? start.text : `${start.text} – ${end.text}`
 }
 
@@ -47,68 +53,80 @@ function getLengthMs(range: TimeRange): number {
 
 /** 9:00–5:00 is 20 hours as written, but may come from a 12-hour clock. */
 function addMeridiemCandidate(
-    candidate: Candidate,
-    start: WrittenTime,
-    end: WrittenTime,
-): Candidate[] {
+    candidate: RangeCandidate,
+    start: ParsedTime,
+    end: ParsedTime,
+): RangeCandidate[] {
     const lengthMs = getLengthMs(candidate)
     const is24Hour = start.hourCycle === 'h23' || end.hourCycle === 'h23'
     if (is24Hour || lengthMs <= HALF_DAY_MS || lengthMs > DAY_MS) return [candidate]
 
-    const doubt = 'ambiguousMeridiem'
+    const ambiguity = 'ambiguousMeridiem'
     if (end.hourCycle === 'unknown') {
-        return [candidate, { ...candidate, endAt: candidate.endAt - HALF_DAY_MS, doubt }]
+        return [candidate, { ...candidate, endAt: candidate.endAt - HALF_DAY_MS, ambiguity }]
     }
     if (start.hourCycle === 'unknown' && start.hour < 12) {
-        return [candidate, { ...candidate, startAt: candidate.startAt + HALF_DAY_MS, doubt }]
+        return [candidate, { ...candidate, startAt: candidate.startAt + HALF_DAY_MS, ambiguity }]
     }
     return [candidate]
 }
 
 function listCandidatesByEnd(
-    row: WrittenRow,
+    row: RawRow,
     start: RowStart,
     hasDuration: boolean,
     conventions: Conventions,
-): Candidate[] {
+): RangeCandidate[] {
     const endTime = readTime(row.end, conventions)
     const endDateCell = row.end.date ? row.end : row.endDate
-    const pairReadings = (listEndReadings: (startAt: number) => Reading[]): Candidate[] =>
-        listReadings(start.date, start.time).flatMap(({ instantMs: startAt, doubt }) =>
-            listEndReadings(startAt)
+    const pairInstants = (
+        listEndCandidates: (startAt: number) => InstantCandidate[],
+    ): RangeCandidate[] =>
+        listInstantCandidates(start.date, start.time).flatMap(({ instantMs: startAt, ambiguity }) =>
+            listEndCandidates(startAt)
                 .filter((end) => end.instantMs >= startAt)
-                .map((end) => ({ startAt, endAt: end.instantMs, doubt: doubt ?? end.doubt })),
+                .map((end) => ({
+                    startAt,
+                    endAt: end.instantMs,
+                    ambiguity: ambiguity ?? end.ambiguity,
+                })),
         )
 
     if (endDateCell.text !== '') {
-        return pairReadings(() => listReadings(readDate(endDateCell, conventions), endTime))
+        return pairInstants(() =>
+            listInstantCandidates(readDate(endDateCell, conventions), endTime),
+        )
     }
     // A duration can show that 09:00–09:00 ends on the next day.
-    return pairReadings((startAt) =>
+    return pairInstants((startAt) =>
         hasDuration
-            ? [start.date, addDays(start.date, 1)].flatMap((date) => listReadings(date, endTime))
-            : listReadingsFrom(startAt, start.date, endTime),
+            ? [start.date, addDays(start.date, 1)].flatMap((date) =>
+                  listInstantCandidates(date, endTime),
+              )
+            : listInstantCandidatesFrom(startAt, start.date, endTime),
     ).flatMap((candidate) => addMeridiemCandidate(candidate, start.time, endTime))
 }
 
 function listCandidatesByDuration(
-    row: WrittenRow,
+    row: RawRow,
     start: RowStart,
     durationMs: number | null,
     conventions: Conventions,
-): Candidate[] {
+): RangeCandidate[] {
     if (row.duration === '') throw new RowError('noEnd', row.start.text)
     if (durationMs === null) {
         const isNumber = parsePlainNumber(row.duration) !== null
         throw new RowError(isNumber ? 'ambiguousDurationUnit' : 'invalidDuration', row.duration)
     }
-    return listReadings(start.date, start.time).map(({ instantMs: startAt, doubt }) => {
-        const breakMs = readBreak(row, startAt, conventions).durationMs
-        return { startAt, endAt: startAt + durationMs + breakMs, doubt }
-    })
+    return listInstantCandidates(start.date, start.time).map(
+        ({ instantMs: startAt, ambiguity }) => {
+            const breakMs = readBreak(row, startAt, conventions).durationMs
+            return { startAt, endAt: startAt + durationMs + breakMs, ambiguity }
+        },
+    )
 }
 
-function readDurationMs({ duration }: WrittenRow, { durationUnitMs }: Conventions): number | null {
+function readDurationMs({ duration }: RawRow, { durationUnitMs }: Conventions): number | null {
     if (duration === '') return null
     if (durationUnitMs === null && parsePlainNumber(duration) !== null) return null
     return parseDurationMs(duration, durationUnitMs ?? HOUR_MS)
@@ -122,11 +140,11 @@ function getDeviationMs(range: TimeRange, rowBreak: RowBreak, durationMs: number
 
 /** The one candidate that agrees with the row's duration. Throws if there is none or more than one. */
 function selectCandidate(
-    row: WrittenRow,
-    candidates: readonly Candidate[],
+    row: RawRow,
+    candidates: readonly RangeCandidate[],
     durationMs: number | null,
     conventions: Conventions,
-): Candidate {
+): RangeCandidate {
     if (candidates.length === 0) throw new RowError('endBeforeStart', describeTimes(row))
 
     const matches = candidates.filter(
@@ -138,20 +156,16 @@ function selectCandidate(
     const [match] = matches
     if (!match) throw new RowError('durationMismatch', `${describeTimes(row)} ≠ ${row.duration}`)
 
-    const doubt = matches.find((candidate) => candidate.doubt)?.doubt
-    const isUnconfirmed = doubt === 'skippedWallTime' && durationMs === null
-    if (doubt && (matches.length > 1 || isUnconfirmed))
-        throw new RowError(doubt, describeTimes(row))
+    const ambiguity = matches.find((candidate) => candidate.ambiguity)?.ambiguity
+    const isUnconfirmed = ambiguity === 'skippedWallTime' && durationMs === null
+    if (ambiguity && (matches.length > 1 || isUnconfirmed))
+        throw new RowError(ambiguity, describeTimes(row))
     if (getLengthMs(match) === 0) throw new RowError('zeroLength', describeTimes(row))
     return match
 }
 
 /** 1:00–5:00 is four hours either way, but in a sheet with no later time it may be the afternoon. */
-function isMorningAssumed(
-    { start }: WrittenRow,
-    startAt: number,
-    conventions: Conventions,
-): boolean {
+function isMorningAssumed({ start }: RawRow, startAt: number, conventions: Conventions): boolean {
     return (
         !conventions.has24HourTimes &&
         start.date === null &&
@@ -160,8 +174,8 @@ function isMorningAssumed(
     )
 }
 
-/** Throws a RowError unless the row's times have exactly one reading. */
-export function readRowTimes(row: WrittenRow, conventions: Conventions): RowTimes {
+/** Throws a RowError unless the row's times have exactly one interpretation. */
+export function readRowTimes(row: RawRow, conventions: Conventions): RowTimes {
     if (row.start.text === '') throw new RowError('noStart', row.date.text)
     // Clockify lists breaks among the entries.
     if (BREAK_TYPE.test(row.type)) throw new RowError('breakRow', row.type)

@@ -1,9 +1,9 @@
 import { DAY_MS, SECOND_MS } from '../../domain/duration'
 import { parseTimeOfDay } from '../../domain/timeOfDay'
 import type { TimeOfDay } from '../../domain/types'
-import { parseWrittenDate, type WrittenDate } from './writtenDate'
+import { parseDate, type ParsedDate } from './parsedDate'
 
-export interface WrittenTime extends TimeOfDay {
+export interface ParsedTime extends TimeOfDay {
     /** The seconds and their fraction. */
     secondsMs: number
     /** 1 for 24:00, which is 00:00 on the next day. */
@@ -17,8 +17,8 @@ export interface WrittenTime extends TimeOfDay {
 /** A cell with a date, a time or both. Both are null if it is empty or unreadable. */
 export interface Timestamp {
     text: string
-    date: WrittenDate | null
-    time: WrittenTime | null
+    date: ParsedDate | null
+    time: ParsedTime | null
 }
 
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30)
@@ -40,12 +40,12 @@ function splitUtcOffset(text: string): { clockText: string; utcOffsetMin: number
     }
 }
 
-function getHourCycle(text: string, hour: number): WrittenTime['hourCycle'] {
+function getHourCycle(text: string, hour: number): ParsedTime['hourCycle'] {
     if (/[ap]/.test(text)) return 'h12'
     return hour === 0 || hour > 12 ? 'h23' : 'unknown'
 }
 
-function parseWrittenTime(text: string, hasDate: boolean): WrittenTime | null {
+function parseTime(text: string, hasDate: boolean): ParsedTime | null {
     const { clockText, utcOffsetMin } = splitUtcOffset(text)
     // Without a date or seconds, 09:00-12:00 is a range and not a time with an offset.
     if (!hasDate && /^\d\d?([:.]?\d\d)? ?-/.test(text)) return null
@@ -79,7 +79,7 @@ function normalizeText(text: string): string {
         text
             .normalize('NFKC')
             .toLowerCase()
-            // Zero-width and direction marks come along when a date is copied from a web page.
+            // Text copied from a web page can contain zero-width and direction marks.
             .replace(/[\u200b-\u200f]/g, '')
             .replace(/[\u2010-\u2015\u2212]/g, '-')
             .replace(/\s+/g, ' ')
@@ -93,10 +93,10 @@ function normalizeText(text: string): string {
 export function parseTimestamp(text: string, isUtc: boolean): Timestamp {
     const normalizedText = expandSerialDate(normalizeText(text))
     const [, dateText, timeText] = DATE_THEN_TIME.exec(normalizedText) ?? []
-    const date = parseWrittenDate(dateText ?? normalizedText)
+    const date = parseDate(dateText ?? normalizedText)
     if (date !== null && timeText === undefined) return { text, date, time: null }
 
-    const time = parseWrittenTime(timeText ?? normalizedText, dateText !== undefined)
+    const time = parseTime(timeText ?? normalizedText, dateText !== undefined)
     if (time === null || (dateText !== undefined && date === null)) {
         return { text, date: null, time: null }
     }

@@ -4,7 +4,7 @@ import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { parseTimestamp } from '../../formats/csv/timestamp'
-import type { DateOrder } from '../../formats/csv/writtenDate'
+import type { DateOrder } from '../../formats/csv/parsedDate'
 
 const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const
 

@@ -5,7 +5,7 @@ import { previewCsvImport, type CsvImportPreview } from '../../actions/csvImport
 import { pickTextFile } from '../../actions/pickTextFile'
 import { useLocalization } from '../../context/localization'
 import type { CsvProblem, FileErrorCode } from '../../formats/csv/problems'
-import type { DateOrder } from '../../formats/csv/writtenDate'
+import type { DateOrder } from '../../formats/csv/parsedDate'
 import { useProgressAction } from '../../store/useProgressAction'
 
 interface CsvFile {

@@ -25,9 +25,8 @@ export const csvImport: Translation<typeof english> = {
     chooseAnotherFile: 'Andere Datei wählen',
     reading: 'Datei wird gelesen',
     importing: 'Import läuft',
-    readFailed: 'Die Datei konnte nicht gelesen werden. Versuch es noch einmal.',
-    importFailed:
-        'Der Import ist fehlgeschlagen, es wurde nichts hinzugefügt. Versuch es noch einmal.',
+    readFailed: 'Die Datei konnte nicht gelesen werden. Versuche es erneut.',
+    importFailed: 'Der Import ist fehlgeschlagen, es wurde nichts hinzugefügt. Versuche es erneut.',
     refusedTitle: 'Diese Datei lässt sich nicht importieren',
     fileErrors: {
         tooLarge:
@@ -91,6 +90,8 @@ export const csvImport: Translation<typeof english> = {
     line: 'Zeile {{line}}',
     rowErrors: {
         unclosedQuote: 'Ein Anführungszeichen wird nicht geschlossen: {{value}}',
+        joinedByQuotes:
+            'Einzelne Anführungszeichen verbinden sie mit anderen Zeilen. Entferne sie: {{value}}',
         tooManyCells:
             'Sie hat mehr Werte als Spalten. Setze einen Wert mit Komma oder Semikolon in Anführungszeichen: {{value}}',
         aboveHeader: 'Sie steht über den Spaltennamen. Verschiebe sie darunter.',

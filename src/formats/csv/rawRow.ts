@@ -6,7 +6,7 @@ import { parseTimestamp, type Timestamp } from './timestamp'
 type TimestampRole = 'date' | 'start' | 'endDate' | 'end' | 'breakStart' | 'breakEnd'
 
 /** The cells of one row by role, before the file's conventions are known. */
-export interface WrittenRow
+export interface RawRow
     extends Record<TimestampRole, Timestamp>, Record<Exclude<Role, TimestampRole>, string> {
     line: number
 }
@@ -40,24 +40,20 @@ export function classifyRow(
     cells: readonly string[],
     line: number,
     { columns, titles }: Header,
-): 'entry' | 'totals' | 'filler' {
+): 'entry' | 'totals' | 'ignored' {
     if (/\d/.test(getCell(cells, columns.start))) return 'entry'
-    if (cells.every((cell) => /^[-–—=_\s]*$/.test(cell))) return 'filler'
+    if (cells.every((cell) => /^[-–—=_\s]*$/.test(cell))) return 'ignored'
 
     if (isHeaderRow(cells)) {
         const value = cells.filter(Boolean).join(', ')
-        if (cells.every((cell, index) => cell === (titles[index] ?? ''))) return 'filler'
+        if (cells.every((cell, index) => cell === (titles[index] ?? ''))) return 'ignored'
         throw new FileError({ line, code: 'secondHeader', value })
     }
     const hasDate = parseTimestamp(getCell(cells, columns.date), false).date !== null
     return !hasDate && cells.some((cell) => TOTALS_LABEL.test(cell)) ? 'totals' : 'entry'
 }
 
-export function readWrittenRow(
-    cells: readonly string[],
-    line: number,
-    { columns }: Header,
-): WrittenRow {
+export function readRawRow(cells: readonly string[], line: number, { columns }: Header): RawRow {
     const readTimestamp = (column: Column | undefined): Timestamp => {
         const text = getCell(cells, column)
         return column && text !== '' ? parseTimestamp(text, column.isUtc) : EMPTY_TIMESTAMP
@@ -65,6 +61,7 @@ export function readWrittenRow(
     return {
         line,
         activity: getCell(cells, columns.activity),
+        client: getCell(cells, columns.client),
         note: getCell(cells, columns.note),
         type: getCell(cells, columns.type),
         duration: getCell(cells, columns.duration).normalize('NFKC'),
@@ -78,7 +75,20 @@ export function readWrittenRow(
     }
 }
 
-/** Tells a title from an entry that sorting the sheet moved above the header. */
-export function resemblesEntry(cells: readonly string[], { titles, columns }: Header): boolean {
-    return cells.length === titles.length && /\d:\d\d/.test(getCell(cells, columns.start))
+/** Throws a FileError if one of `extraColumns`, which have no role, holds a time in `cells`. */
+export function refuseExtraTimes(
+    cells: readonly string[],
+    extraColumns: readonly Column[],
+    header: Header,
+): void {
+    const timeColumn = extraColumns.find(
+        (column) => parseTimestamp(getCell(cells, column), false).time !== null,
+    )
+    if (timeColumn) {
+        throw new FileError({
+            line: header.line,
+            code: 'unsupportedColumn',
+            value: timeColumn.title,
+        })
+    }
 }

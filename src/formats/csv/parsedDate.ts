@@ -4,11 +4,11 @@ import type { LocalDate } from '../../domain/types'
 
 export type DateOrder = 'dayFirst' | 'monthFirst'
 
-/** A date's reading under each order. Both are equal if the spelling leaves no choice. */
-export interface WrittenDate extends Record<DateOrder, LocalDate | null> {
+/** A date's value under each order. Both are equal if the spelling leaves no choice. */
+export interface ParsedDate extends Record<DateOrder, LocalDate | null> {
     /** Whether the numbers are separated by dots, which implies that the day comes first. */
     isDotted: boolean
-    /** The third reading of a date such as 26-04-14. */
+    /** The third interpretation of a date such as 26-04-14. */
     yearFirst: LocalDate | null
 }
 
@@ -69,7 +69,7 @@ function parseFixedDate(text: string): LocalDate | null {
 }
 
 /** Reads a lower-case date in numbers or with an English or German month name. */
-export function parseWrittenDate(lowerCaseText: string): WrittenDate | null {
+export function parseDate(lowerCaseText: string): ParsedDate | null {
     const text = lowerCaseText.replace(ORDINAL_SUFFIX, '$1').replace(WEEKDAY, '').trim()
     const [, first, separator, second, last] = YEAR_LAST.exec(text) ?? []
     if (!first || !last) {
