@@ -10,6 +10,7 @@ const REGIONS: Partial<Record<string, { currencyCode: string; isSundayFirstWeekd
 
 export function createBrowserLocaleProvider(): LocaleProvider {
     return {
+        runtimeTimeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
         getLocale() {
             const { language, region = 'US' } = new Intl.Locale(navigator.language).maximize()
             const languageTag = `${language}-${region}`

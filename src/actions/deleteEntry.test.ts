@@ -35,6 +35,18 @@ describe('deleteEntry', () => {
         expect(await listAllEntries(context)).toMatchObject([{ endReason: 'clockOut' }])
     })
 
+    it('keeps the break when the shift goes on after the deleted entry', async () => {
+        const entry = buildEntry({ start: '2026-06-10 12:30', end: '2026-06-10 12:31' })
+        const nextEntry = buildEntry({ start: '2026-06-10 12:31', end: '2026-06-10 14:00' })
+        const context = await createTestContext({
+            entries: [buildEntryBeforeBreak(), entry, nextEntry],
+        })
+
+        await deleteEntry(context, entry.id)
+
+        expect(await listAllEntries(context)).toMatchObject([{ endReason: 'break' }, nextEntry])
+    })
+
     it('returns to the break when the open entry after it is deleted', async () => {
         const entry = buildEntry({ start: '2026-06-10 12:30', end: null })
         const context = await createTestContext({ entries: [buildEntryBeforeBreak(), entry] })

@@ -22,11 +22,20 @@ async function endShiftBefore(
     }
 }
 
+/** A switch of activity and a split also end an entry with `clockOut`, but another one follows at once. */
+async function isLastOfShift(
+    transaction: Transaction,
+    { endAt, endReason }: TimeEntry,
+): Promise<boolean> {
+    if (endAt === null || endReason !== 'clockOut') return false
+    return (await transaction.entries.countInRange({ startAt: endAt, endAt: endAt + 1 })) === 0
+}
+
 export function deleteEntry({ repository, services }: ActionContext, id: string): Promise<void> {
     return repository.runTransaction(async (transaction) => {
         const entry = await transaction.entries.get(id)
         await transaction.entries.delete(id)
-        if (entry?.endReason === 'clockOut') {
+        if (entry && (await isLastOfShift(transaction, entry))) {
             await endShiftBefore(transaction, entry, services.getNowMs())
         }
     })

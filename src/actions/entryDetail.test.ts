@@ -155,8 +155,13 @@ describe('updateEntry', () => {
             { outLocationStatus: 'off', outLat: null },
         ],
         [
-            'keeps it when a clock-out after 9 h is moved back',
-            '2026-06-01 18:00',
+            'drops it when a clock-out at home that evening is moved back',
+            '2026-06-01 22:00',
+            { outLocationStatus: 'off', outLat: null },
+        ],
+        [
+            'keeps it when the end is moved back by 15 min',
+            '2026-06-01 17:15',
             { outLocationStatus: 'captured', outLat: 41 },
         ],
     ])('with a clock-out stamp %s', async (_title, end, expectedStamp) => {

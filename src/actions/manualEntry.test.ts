@@ -85,10 +85,15 @@ describe('saveManualEntry', () => {
 
         await saveManualEntry(context, buildInput('09:00', '14:00', { breakRange, ...note }))
 
-        const sharedFields = { source: 'manual', note: 'Dentist', isNotePrivate: true }
+        const sharedFields = { source: 'manual', isNotePrivate: true }
         expect(await listAllEntries(context)).toMatchObject([
-            { ...buildRange('09:00', '12:00'), ...sharedFields, endReason: 'break' },
-            { ...buildRange('12:30', '14:00'), ...sharedFields, endReason: 'clockOut' },
+            {
+                ...buildRange('09:00', '12:00'),
+                ...sharedFields,
+                endReason: 'break',
+                note: 'Dentist',
+            },
+            { ...buildRange('12:30', '14:00'), ...sharedFields, endReason: 'clockOut', note: null },
         ])
     })
 

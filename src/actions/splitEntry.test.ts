@@ -48,13 +48,16 @@ describe('splitEntry', () => {
         ])
     })
 
-    it('keeps a private note private on both parts', async () => {
+    it('keeps a private note private, on the first part only', async () => {
         const note = { note: 'Dentist', isNotePrivate: true }
         const { context, id } = await createShiftContext(note)
 
         await splitEntry(context, { id, splitAt: getInstant('12:00') })
 
-        expect(await listAllEntries(context)).toMatchObject([note, note])
+        expect(await listAllEntries(context)).toMatchObject([
+            note,
+            { note: null, isNotePrivate: true },
+        ])
     })
 
     it.each([

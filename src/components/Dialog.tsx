@@ -30,6 +30,8 @@ export function Dialog({
     return (
         <DialogSurface title={title} onDismiss={onDismiss}>
             <ScrollView
+                // A bounce on iOS would take the drag from the time dial.
+                alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 tabIndex={0}
                 contentContainerStyle={styles.body}

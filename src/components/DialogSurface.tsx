@@ -1,11 +1,13 @@
-import type { ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, type ReactNode } from 'react'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Modal, Portal } from 'react-native-paper'
 import { useLocalization } from '../context/localization'
+import { useAppStore } from '../store/appStore'
 import { useAppTheme } from '../theme/theme'
-import { RADIUS } from '../theme/tokens'
+import { RADIUS, SPACING } from '../theme/tokens'
 import { ContainerColorContext } from './containerColor'
+import { useAnnouncement } from './useAnnouncement'
 
 interface DialogSurfaceProps {
     /** The accessibility label. */
@@ -23,6 +25,14 @@ export function DialogSurface({
 }: Readonly<DialogSurfaceProps>): ReactNode {
     const { t } = useLocalization()
     const backgroundColor = useAppTheme().colors.surfaceContainerHigh
+    const registerDialog = useAppStore((state) => state.registerDialog)
+
+    useAnnouncement(title)
+    useEffect(() => {
+        Keyboard.dismiss()
+        return registerDialog()
+    }, [registerDialog])
+
     return (
         <Portal>
             <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
@@ -56,7 +66,10 @@ const styles = StyleSheet.create({
         alignSelf: 'center',
         width: '92%',
         maxWidth: 400,
-        maxHeight: '94%',
+        // On iOS Paper resolves a percentage against the dialog's own content, so the margin sets the limit.
+        maxHeight: '100%',
+        flexShrink: 1,
+        marginVertical: SPACING.md,
         borderRadius: RADIUS.dialog,
     },
     dialog: { flexShrink: 1, borderRadius: RADIUS.dialog, overflow: 'hidden' },

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
 import { RADIUS, SPACING } from '../theme/tokens'
 import { useContainerColor } from './containerColor'
+import { useAnnouncement } from './useAnnouncement'
 
 export interface FieldProps {
     label: string
@@ -28,6 +29,7 @@ export function FieldFrame({
     const focusColor = isFocused ? colors.primary : undefined
     const accentColor = error ? colors.error : focusColor
     const errorMessage = typeof error === 'string' && error !== '' ? error : undefined
+    useAnnouncement(errorMessage)
 
     return (
         <View style={[styles.field, style]}>

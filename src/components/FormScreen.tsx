@@ -1,7 +1,7 @@
 import { router, usePreventRemove } from 'expo-router'
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react'
 import { useLocalization } from '../context/localization'
-import { useDraft } from '../store/useDraft'
+import { usePostponeReload } from '../store/usePostponeReload'
 import { Button } from './Button'
 import { ConfirmDialog } from './ConfirmDialog'
 import { Screen, type ScreenProps } from './Screen'
@@ -39,7 +39,7 @@ export function FormScreen({
     const shouldClose = isFinished || status === 'saved'
     const isGuarded = isDirty && !shouldClose && status !== 'discarded'
 
-    useDraft(isGuarded)
+    usePostponeReload(isGuarded)
     const disablePrevention = usePreventRemove(isGuarded, setBlockedNavigation)
     const closeScreen = useEffectEvent(() => {
         disablePrevention()

@@ -4,6 +4,7 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme/tokens'
 import type { IconName } from './iconName'
+import { useAnnouncement } from './useAnnouncement'
 
 interface NoticeProps {
     message: string
@@ -19,6 +20,7 @@ export function Notice({ message, tone = 'info', icon, action }: Readonly<Notice
     const isError = tone === 'error'
     const color = isError ? colors.onErrorContainer : colors.onTertiaryContainer
     const isStacked = action !== undefined && action.isInline !== true
+    useAnnouncement(isError ? message : undefined)
 
     return (
         <View
@@ -35,7 +37,7 @@ export function Notice({ message, tone = 'info', icon, action }: Readonly<Notice
                 />
                 <Text
                     role={isError ? 'alert' : undefined}
-                    aria-live="polite"
+                    aria-live={isError ? 'off' : 'polite'}
                     variant="bodyMedium"
                     style={[styles.message, { color }]}
                 >

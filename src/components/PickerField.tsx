@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
 import { RADIUS, SPACING, TABULAR_DIGITS } from '../theme/tokens'
@@ -30,10 +30,7 @@ export function PickerField({
                 role="button"
                 aria-label={`${fieldProps.label}, ${value}`}
                 style={styles.button}
-                onPress={() => {
-                    Keyboard.dismiss()
-                    onPress()
-                }}
+                onPress={onPress}
             >
                 <View style={styles.content}>
                     {leading}

@@ -3,8 +3,11 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { useAppTheme } from '../theme/theme'
 import { RADIUS, SPACING, TABULAR_DIGITS } from '../theme/tokens'
 import { FieldFrame, type FieldProps } from './FieldFrame'
+import { useTypedText } from './useTypedText'
 
 interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+    value: string
+    onChangeText: (text: string) => void
     /** An `IconButton` or a unit. */
     trailing?: ReactNode
 }
@@ -15,12 +18,15 @@ export function TextField({
     hint,
     style,
     trailing,
+    value,
+    onChangeText,
     onFocus,
     onBlur,
     ...inputProps
 }: Readonly<TextFieldProps>): ReactNode {
     const { colors, fonts, dark } = useAppTheme()
     const [isFocused, setIsFocused] = useState(false)
+    const [text, setTypedText] = useTypedText(value)
 
     return (
         <FieldFrame label={label} error={error} hint={hint} style={style} isFocused={isFocused}>
@@ -31,6 +37,11 @@ export function TextField({
                 placeholderTextColor={colors.outline}
                 keyboardAppearance={dark ? 'dark' : 'light'}
                 {...inputProps}
+                value={text}
+                onChangeText={(nextText) => {
+                    setTypedText(nextText)
+                    onChangeText(nextText)
+                }}
                 style={[
                     styles.input,
                     trailing === undefined && styles.withoutTrailing,

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react'
-import { Keyboard } from 'react-native'
 import { useLocalization } from '../context/localization'
 import { parseTimeOfDay } from '../domain/timeOfDay'
 import type { TimeOfDay } from '../domain/types'
@@ -8,6 +7,7 @@ import type { FieldProps } from './FieldFrame'
 import { IconButton } from './IconButton'
 import { TextField } from './TextField'
 import { TimePicker } from './TimePicker'
+import { useTypedText } from './useTypedText'
 
 interface TimeFieldProps extends FieldProps {
     value: TimeOfDay | null
@@ -22,15 +22,17 @@ const EXAMPLE_TIME = { hour: 17, minute: 30 }
 export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeFieldProps>): ReactNode {
     const { t, formatter } = useLocalization()
     const { colors } = useAppTheme()
-    const [typedText, setTypedText] = useState('')
     const [isFocused, setIsFocused] = useState(false)
     const [isPicking, setIsPicking] = useState(false)
 
-    const typedTime = parseTimeOfDay(typedText)
-    const isTypedTextCurrent =
-        typedTime?.hour === value?.hour && typedTime?.minute === value?.minute
-    const formattedText = value === null ? '' : formatter.formatTimeOfDay(value)
-    const text = isTypedTextCurrent && (isFocused || value === null) ? typedText : formattedText
+    const formatValue = (time: TimeOfDay | null): string =>
+        time === null ? '' : formatter.formatTimeOfDay(time)
+    const [text, setTypedText] = useTypedText(formatValue(value), (typedText) =>
+        formatValue(parseTimeOfDay(typedText)),
+    )
+    // On a 12-hour phone, "5:30" is easily meant as PM, so the field says how it reads the text.
+    const isMeridiemMissing =
+        !formatter.is24Hour && value !== null && value.hour < 12 && !/a/i.test(text)
     const isUnreadable = !isFocused && value === null && text.trim() !== ''
     const error = isUnreadable
         ? t('common.invalidTime', { example: formatter.formatTimeOfDay(EXAMPLE_TIME) })
@@ -41,6 +43,11 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
             <TextField
                 {...fieldProps}
                 error={error}
+                hint={
+                    isMeridiemMissing
+                        ? t('common.meridiemHint', { time: formatValue(value) })
+                        : fieldProps.hint
+                }
                 value={text}
                 maxLength={12}
                 selectTextOnFocus
@@ -53,6 +60,7 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
                 }}
                 onBlur={() => {
                     setIsFocused(false)
+                    if (value !== null) setTypedText(null)
                 }}
                 onChangeText={(nextText) => {
                     setTypedText(nextText)
@@ -64,7 +72,6 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
                         label={t('common.pickTime', { label: fieldProps.label })}
                         color={error ? colors.error : colors.onSurfaceVariant}
                         onPress={() => {
-                            Keyboard.dismiss()
                             setIsPicking(true)
                         }}
                     />

@@ -1,9 +1,14 @@
 import { useState, type ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { TimePicker as Dial } from 'react-native-paper-dates'
 import { useLocalization } from '../context/localization'
 import type { TimeOfDay } from '../domain/types'
 import { ConfirmDialog } from './ConfirmDialog'
 import { usePickerLocale } from './usePickerLocale'
+
+// The library scales its digits by up to 1.5 inside a box of fixed size.
+const DIGIT_FONT_SIZE = 57
+const MAX_DIGIT_SCALE = 1.5
 
 interface TimePickerProps {
     title: string
@@ -20,6 +25,7 @@ export function TimePicker({
 }: Readonly<TimePickerProps>): ReactNode {
     const { t, formatter } = useLocalization()
     const locale = usePickerLocale()
+    const { fontScale } = useWindowDimensions()
     const [time, setTime] = useState(initialTime)
     const [focusedPart, setFocusedPart] = useState<'hours' | 'minutes'>('hours')
 
@@ -34,6 +40,7 @@ export function TimePicker({
         >
             <Dial
                 inputType="picker"
+                inputFontSize={DIGIT_FONT_SIZE / Math.min(fontScale, MAX_DIGIT_SCALE)}
                 locale={locale}
                 use24HourClock={formatter.is24Hour}
                 hours={time.hour}

@@ -4,7 +4,7 @@ import MaterialDesignIcons, {
 import { StatusBar } from 'expo-status-bar'
 import { useEffect, type ReactNode } from 'react'
 import { useColorScheme } from 'react-native'
-import { PaperProvider } from 'react-native-paper'
+import { PaperProvider, ThemeProvider as PaperThemeProvider } from 'react-native-paper'
 import { useReducedMotion } from 'react-native-reanimated'
 import type { ThemeMode } from '../domain/types'
 import { BRAND_PALETTES } from '../theme/palettes'
@@ -51,18 +51,17 @@ export function ThemeProvider({
     const scheme = themeMode === 'system' ? systemScheme : themeMode
     const systemPalette = isSystemPaletteEnabled ? services.palette.getSystemPalette(scheme) : null
     const palette = systemPalette ?? BRAND_PALETTES[scheme]
+    const theme = createTheme(scheme, palette, isMotionReduced)
 
     useEffect(() => {
         services.palette.setRootBackground(palette.surface)
     }, [services, palette.surface])
 
     return (
-        <PaperProvider
-            theme={createTheme(scheme, palette, isMotionReduced)}
-            settings={PAPER_SETTINGS}
-        >
+        <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-            {children}
+            {/* PaperProvider overwrites the theme's animation scale, which reduced motion sets. */}
+            <PaperThemeProvider theme={theme}>{children}</PaperThemeProvider>
         </PaperProvider>
     )
 }

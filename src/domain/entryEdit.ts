@@ -1,4 +1,4 @@
-import { isOverlong } from './clockState'
+import { MINUTE_MS } from './duration'
 import { NO_CLOCK_OUT_STAMP, normalizeNote } from './entry'
 import type { EntryTimes, TimeProposal } from './entryValidation'
 import { getOffsetForNewStart } from './recordedTime'
@@ -73,10 +73,12 @@ export function buildEditProposal(entry: TimeEntry, changes: TimeChanges): TimeP
     }
 }
 
+const MAX_STAMP_DELAY_MS = 15 * MINUTE_MS
+
 /** The stamp of a forgotten clock-out was taken long after the work ended, so the corrected end must not keep it. */
 export function isForgottenEndCorrection(entry: TimeEntry, endAt: number | null): boolean {
     if (entry.endAt === null || endAt === null) return false
-    return endAt < entry.endAt && isOverlong(entry, entry.endAt)
+    return entry.endAt - endAt > MAX_STAMP_DELAY_MS
 }
 
 /** The columns to write when `entry` gets `times`. An end closes the open entry. */

@@ -37,7 +37,8 @@ export function findBreakError(times: EntryTimes, gap: TimeRange, nowMs: number)
 
 /**
  * The parts of `entry` before and after `gap`, which is a break unless its length is zero.
- * The first part keeps the id and the clock-in stamp, the second gets the clock-out stamp, and both keep the note.
+ * The first part keeps the id, the note and the clock-in stamp; the second gets the clock-out stamp.
+ * The note is not copied: a copy would still be shared after the user made the original private.
  */
 export function splitAroundGap(
     entry: TimeEntry,
@@ -58,6 +59,7 @@ export function splitAroundGap(
             ...sharedFields,
             ...NO_CLOCK_IN_STAMP,
             id: secondId,
+            note: null,
             startAt: gap.endAt,
             tzOffsetMin: getOffsetForNewStart(entry, gap.endAt),
             createdAt: nowMs,

@@ -52,6 +52,9 @@ interface FormatterOptions {
     is24Hour: boolean
 }
 
+/** A weekday or month in English or German, with the dot of an abbreviation. */
+const NAME_PATTERN = /[a-zä]+\.?/gi
+
 const FIRST_SUNDAY_MS = Date.UTC(1970, 0, 4)
 
 // Intl formatters are slow to construct on Hermes. They format in UTC, so a zone change cannot make them stale.
@@ -80,16 +83,14 @@ export function createFormatter({ regionTag, language, is24Hour }: FormatterOpti
     )
 
     function formatUtcDate(utcMs: number, options: Intl.DateTimeFormatOptions): string {
-        const regionFormat = getDateFormat(regionTag, options)
-        if (!shouldTranslateNames) return regionFormat.format(utcMs)
+        const regionText = getDateFormat(regionTag, options).format(utcMs)
+        if (!shouldTranslateNames) return regionText
 
-        const names = getDateFormat(language, options)
-            .formatToParts(utcMs)
-            .filter((part) => part.type === 'weekday' || part.type === 'month')
-        return regionFormat
-            .formatToParts(utcMs)
-            .map((part) => (names.find((name) => name.type === part.type) ?? part).value)
-            .join('')
+        // Both languages name the weekday before the month. Hermes on iOS mislabels `formatToParts`.
+        const names = [
+            ...(getDateFormat(language, options).format(utcMs).match(NAME_PATTERN) ?? []),
+        ]
+        return regionText.replace(NAME_PATTERN, (name) => names.shift() ?? name)
     }
 
     function formatDate(date: LocalDate, style: DateStyle): string {

@@ -38,6 +38,14 @@ describe('English on a German phone', () => {
     })
 })
 
+describe('German on a US phone', () => {
+    it('orders a date by the region and names it in German', () => {
+        const { formatter } = createLocalization({ ...AUTOMATIC, language: 'de' }, US_DEVICE)
+
+        expect(formatter.formatDate('2026-10-06', 'weekdayDate')).toBe('Di., Okt. 6, 2026')
+    })
+})
+
 describe('formatTimeOfDay', () => {
     it.each([
         [true, '00:00'],

@@ -11,6 +11,8 @@ export interface DeviceLocale {
 }
 
 export interface LocaleProvider {
+    /** The zone in which the JavaScript runtime started, and which `Date` keeps using. */
+    runtimeTimeZone: string
     /** Reads the device's current settings, which can change while the app is suspended. */
     getLocale(): DeviceLocale
 }

@@ -19,13 +19,17 @@ export interface AppState extends Snapshot {
     revision: number
     today: LocalDate
     deviceLocale: DeviceLocale
-    /** The number of mounted forms with unsaved input. */
-    draftCount: number
+    /** The number of running actions and of forms with unsaved input. */
+    reloadBlockerCount: number
+    openDialogCount: number
     toast: Toast | null
     /** The height of the focused screen's tab bar, footer and FAB, which the toast stays above. */
     bottomBarHeight: number
     periodChoice: PeriodChoice
     clockPrompt: ClockPrompt | null
+    /** Each of these two returns the function that undoes it. */
+    postponeReload: () => () => void
+    registerDialog: () => () => void
     showToast: (toast: Toast) => void
     hideToast: () => void
     choosePeriod: (choice: PeriodChoice) => void
@@ -34,6 +38,17 @@ export interface AppState extends Snapshot {
 
 export type AppStore = StoreApi<AppState>
 
+/** Returns the function that decrements the count again. */
+function incrementCount(
+    set: AppStore['setState'],
+    name: 'reloadBlockerCount' | 'openDialogCount',
+): () => void {
+    set((state) => ({ [name]: state[name] + 1 }))
+    return () => {
+        set((state) => ({ [name]: state[name] - 1 }))
+    }
+}
+
 export function createAppStore(context: ActionContext, snapshot: Snapshot): AppStore {
     return createStore<AppState>((set) => ({
         ...snapshot,
@@ -41,11 +56,14 @@ export function createAppStore(context: ActionContext, snapshot: Snapshot): AppS
         revision: 0,
         today: getLocalDate(context.services.getNowMs()),
         deviceLocale: context.services.locale.getLocale(),
-        draftCount: 0,
+        reloadBlockerCount: 0,
+        openDialogCount: 0,
         toast: null,
         bottomBarHeight: 0,
         periodChoice: { kind: 'weekly', date: null },
         clockPrompt: null,
+        postponeReload: () => incrementCount(set, 'reloadBlockerCount'),
+        registerDialog: () => incrementCount(set, 'openDialogCount'),
         showToast: (toast) => {
             set({ toast })
         },

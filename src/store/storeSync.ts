@@ -3,6 +3,7 @@ import { MINUTE_MS } from '../domain/duration'
 import { getLocalDate } from '../domain/localDate'
 import type { AppStore } from './appStore'
 import { startTicker } from './ticker'
+import { startZoneReload } from './zoneReload'
 
 /** Keeps the reference of an unchanged value, so that its readers do not render again. */
 function keepIfEqual<Value>(currentValue: Value, nextValue: Value): Value {
@@ -26,7 +27,6 @@ async function refreshStore(store: AppStore): Promise<void> {
 /** Keeps `store` in step with the database, the date and the device. Returns the function that stops it. */
 export function startStoreSync(store: AppStore): () => void {
     const { repository, services } = store.getState().context
-    const launchTimeZone = services.locale.getLocale().timeZone
     const refresh = (): void => void refreshStore(store)
 
     const stopFunctions = [
@@ -39,16 +39,10 @@ export function startStoreSync(store: AppStore): () => void {
             const hasZoneChanged = services.locale.getLocale().timeZone !== deviceLocale.timeZone
             if (hasZoneChanged || getLocalDate(nowMs) !== today) refresh()
         }),
+        startZoneReload(store),
     ]
 
-    // Hermes keeps the zone that it started in, so a new zone needs a reload. Unsaved input postpones it.
-    const stopWatchingZone = store.subscribe(({ deviceLocale, draftCount }) => {
-        if (deviceLocale.timeZone === launchTimeZone || draftCount > 0) return
-        stopWatchingZone()
-        void services.lifecycle.reload()
-    })
-
     return () => {
-        for (const stop of [...stopFunctions, stopWatchingZone]) stop()
+        for (const stop of stopFunctions) stop()
     }
 }

@@ -15,17 +15,22 @@ export type RunAction = <Result>(
 export function useRunAction(): RunAction {
     const { t } = useLocalization()
     const context = useActionContext()
+    const postponeReload = useAppStore((state) => state.postponeReload)
     const showToast = useAppStore((state) => state.showToast)
 
-    return (action, failureMessage) =>
-        action(context).then(
-            (result) => ({ isSuccess: true, result }),
-            (error: unknown) => {
-                const message = isStorageFullError(error)
-                    ? t('common.storageFull')
-                    : (failureMessage ?? t('common.saveFailed'))
-                showToast({ message })
-                return { isSuccess: false }
-            },
-        )
+    return (action, failureMessage) => {
+        const allowReload = postponeReload()
+        return action(context)
+            .finally(allowReload)
+            .then(
+                (result) => ({ isSuccess: true, result }),
+                (error: unknown) => {
+                    const message = isStorageFullError(error)
+                        ? t('common.storageFull')
+                        : (failureMessage ?? t('common.saveFailed'))
+                    showToast({ message })
+                    return { isSuccess: false }
+                },
+            )
+    }
 }

@@ -68,7 +68,7 @@ export function createFakeServices(nowMs: number, database = openTestDatabase())
         incomingLinks: createLaunchEvents(),
         lifecycle: createFakeLifecycle(),
         links: createFakeLinks(),
-        locale: { getLocale: () => services.deviceLocale },
+        locale: { runtimeTimeZone: 'America/New_York', getLocale: () => services.deviceLocale },
         location: createFakeLocationProvider(() => services.nowMs),
         palette: { getSystemPalette: () => null, setRootBackground: () => undefined },
         quickActions: createFakeQuickActions(),

@@ -47,10 +47,14 @@ export function SummaryComparison({
         <View role="list">
             <View aria-hidden style={styles.row}>
                 <View style={styles.label} />
-                <Text variant="labelMedium" style={[styles.value, mutedText]}>
+                <Text
+                    maxFontSizeMultiplier={1.3}
+                    variant="labelMedium"
+                    style={[styles.value, mutedText]}
+                >
                     {t('backup.preview.current')}
                 </Text>
-                <Text variant="labelMedium" style={styles.value}>
+                <Text maxFontSizeMultiplier={1.3} variant="labelMedium" style={styles.value}>
                     {t('backup.preview.restored')}
                 </Text>
             </View>
@@ -62,13 +66,21 @@ export function SummaryComparison({
                     aria-label={t('backup.preview.rowLabel', row)}
                     style={[styles.row, styles.dataRow, { borderColor: colors.outlineVariant }]}
                 >
-                    <Text variant="bodySmall" style={[styles.label, mutedText]}>
+                    <Text
+                        maxFontSizeMultiplier={1.3}
+                        variant="bodySmall"
+                        style={[styles.label, mutedText]}
+                    >
                         {row.label}
                     </Text>
-                    <Text variant="bodySmall" style={[styles.value, mutedText]}>
+                    <Text
+                        maxFontSizeMultiplier={1.3}
+                        variant="bodySmall"
+                        style={[styles.value, mutedText]}
+                    >
                         {row.current}
                     </Text>
-                    <Text variant="labelMedium" style={styles.value}>
+                    <Text maxFontSizeMultiplier={1.3} variant="labelMedium" style={styles.value}>
                         {row.restored}
                     </Text>
                 </View>

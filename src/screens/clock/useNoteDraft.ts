@@ -4,7 +4,7 @@ import { saveNoteDrafts, setNoteDraft, type NoteDraft } from '../../actions/note
 import { normalizeNote } from '../../domain/entry'
 import type { TimeEntry } from '../../domain/types'
 import { useActionContext } from '../../store/appStore'
-import { useDraft } from '../../store/useDraft'
+import { usePostponeReload } from '../../store/usePostponeReload'
 import { useRunAction } from '../../store/useRunAction'
 
 const SAVE_DELAY_MS = 500
@@ -19,7 +19,7 @@ export function useNoteDraft(entry: TimeEntry): [NoteDraft, (changes: Partial<No
     const isUnsaved =
         draft !== null &&
         (normalizeNote(draft.text) !== entry.note || draft.isPrivate !== entry.isNotePrivate)
-    useDraft(isUnsaved)
+    usePostponeReload(isUnsaved)
     // Another screen can edit the stored note, which the field must then show.
     if (!isFocused && draft !== null && !isUnsaved) setDraft(null)
 

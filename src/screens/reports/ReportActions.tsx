@@ -33,7 +33,8 @@ export function ReportActions({
     // A second tap can arrive before the render that disables the buttons, and Android throws on it.
     const isRunningRef = useRef(false)
 
-    const hasRoomForIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
+    const { width, fontScale } = useWindowDimensions()
+    const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
     const isOverLimit = entryCount > MAX_EXPORT_ENTRY_COUNT
     const limitMessage = t('pay.tooManyEntries', {
         limit: formatter.formatNumber(MAX_EXPORT_ENTRY_COUNT),
@@ -84,6 +85,6 @@ export function ReportActions({
 
 const styles = StyleSheet.create({
     container: { gap: SPACING.md },
-    buttons: { flexDirection: 'row', gap: SPACING.md },
-    button: { flex: 1 },
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+    button: { flexGrow: 1 },
 })

@@ -51,9 +51,10 @@ export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
     total: {
-        flex: 1,
+        flexGrow: 1,
+        flexShrink: 1,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'baseline',

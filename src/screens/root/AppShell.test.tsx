@@ -52,23 +52,56 @@ describe('navigation', () => {
     })
 })
 
-describe('time zone change', () => {
+describe('after a time zone change', () => {
+    function moveToChicago(app) {
+        app.services.deviceLocale = { ...app.services.deviceLocale, timeZone: 'America/Chicago' }
+    }
+
     it('reloads on foreground', async () => {
         const app = await renderApp()
-        app.services.deviceLocale = { ...app.services.deviceLocale, timeZone: 'America/Chicago' }
+        moveToChicago(app)
 
         app.services.lifecycle.emit('foreground')
-        await app.advanceTime(0)
+        await app.advanceTime(2000)
 
         expect(app.services.lifecycle.reloadCount).toBe(1)
     })
 
-    it('reloads within a minute while the app is open', async () => {
+    it('reloads at the next minute while the app is open', async () => {
         const app = await renderApp()
-        app.services.deviceLocale = { ...app.services.deviceLocale, timeZone: 'America/Chicago' }
+        moveToChicago(app)
 
-        await app.advanceTime(60_000)
+        await app.advanceTime(62_000)
 
         expect(app.services.lifecycle.reloadCount).toBe(1)
+    })
+
+    it('reloads when the screen is recreated in a runtime that started in the old zone', async () => {
+        const app = await renderApp({ locale: { timeZone: 'America/Chicago' } })
+
+        await app.advanceTime(2000)
+
+        expect(app.services.lifecycle.reloadCount).toBe(1)
+    })
+
+    it('does not reload while a form has unsaved input', async () => {
+        const app = await renderApp({ url: '/entry/new' })
+        await app.user.type(screen.getByLabelText('Note'), 'Unsaved')
+        moveToChicago(app)
+
+        await app.advanceTime(62_000)
+
+        expect(app.services.lifecycle.reloadCount).toBe(0)
+    })
+
+    it('does not reload while an action is running', async () => {
+        const app = await renderApp({ url: '/settings' })
+        app.services.location.requestPermission = () => new Promise(() => undefined)
+        await app.user.press(screen.getByRole('switch', { name: 'Location capture' }))
+        moveToChicago(app)
+
+        await app.advanceTime(62_000)
+
+        expect(app.services.lifecycle.reloadCount).toBe(0)
     })
 })

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { Button, Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useAnnouncement } from '../../components/useAnnouncement'
 import { useAppStore } from '../../store/appStore'
 import { useAppTheme } from '../../theme/theme'
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/tokens'
@@ -18,9 +19,9 @@ export function ToastHost(): ReactNode {
     const bottomBarHeight = useAppStore((state) => state.bottomBarHeight)
     const hideToast = useAppStore((state) => state.hideToast)
 
+    useAnnouncement(toast?.message)
     useEffect(() => {
         if (toast === null) return
-        AccessibilityInfo.announceForAccessibility(toast.message)
         const needsMoreTime =
             toast.action !== undefined || toast.message.length > LONG_MESSAGE_LENGTH
         const timeoutId = setTimeout(

@@ -1,8 +1,13 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization'
 import type { LocaleProvider } from '../locale'
 
+function getTimeZone(): string {
+    return getCalendars()[0].timeZone ?? 'UTC'
+}
+
 export function createExpoLocaleProvider(): LocaleProvider {
     return {
+        runtimeTimeZone: getTimeZone(),
         getLocale() {
             const locales = getLocales()
             const { languageCode, languageScriptCode, regionCode, currencyCode } = locales[0]
@@ -16,7 +21,7 @@ export function createExpoLocaleProvider(): LocaleProvider {
                 currencyCode,
                 is24HourClock: calendar.uses24hourClock ?? true,
                 isSundayFirstWeekday: calendar.firstWeekday === Weekday.SUNDAY,
-                timeZone: calendar.timeZone ?? 'UTC',
+                timeZone: getTimeZone(),
             }
         },
     }

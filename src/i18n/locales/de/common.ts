@@ -32,6 +32,7 @@ export const common: Translation<typeof english> = {
     entryCount_other: '{{count}} Einträge',
     pickTime: 'Uhrzeit wählen: {{label}}',
     invalidTime: 'Gib eine Uhrzeit wie {{example}} ein',
+    meridiemHint: '{{time}}. Für PM ein p anhängen',
     closeDialog: 'Dialog schließen',
     refreshFailed: 'Aktualisieren fehlgeschlagen. Diese Seite ist vielleicht veraltet.',
     saveFailed: 'Speichern fehlgeschlagen, nichts wurde geändert. Versuche es erneut.',

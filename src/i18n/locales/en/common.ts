@@ -29,6 +29,7 @@ export const common = {
     entryCount_other: '{{count}} entries',
     pickTime: 'Pick a time: {{label}}',
     invalidTime: 'Type a time like {{example}}',
+    meridiemHint: '{{time}}. Add p for PM',
     closeDialog: 'Close dialog',
     refreshFailed: 'Couldn’t refresh, so this screen may be out of date.',
     saveFailed: 'Couldn’t save, so nothing was changed. Try again.',
