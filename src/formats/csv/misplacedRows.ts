@@ -1,13 +1,18 @@
 import { getItem } from '../../domain/array'
 import type { Header } from './header'
 import type { CsvProblem, RowErrorCode } from './problems'
-import { readRawRow } from './rawRow'
+import { getCell } from './rawRow'
 import { countLines, readRecords } from './records'
+import { parseTimestamp } from './timestamp'
 
-function resemblesEntry(cells: readonly string[], header: Header): boolean {
-    const { start, date } = readRawRow(cells, header.line, header)
-    if (start.date ?? date.date) return start.time !== null
-    return cells.length === header.titles.length && /\d:\d\d/.test(start.text)
+function resemblesEntry(cells: readonly string[], { titles, columns }: Header): boolean {
+    const startText = getCell(cells, columns.start)
+    if (cells.length === titles.length && /\d:\d\d/.test(startText)) return true
+    if (!/\d/.test(startText)) return false
+
+    const start = parseTimestamp(startText, false)
+    if (start.time === null) return false
+    return (start.date ?? parseTimestamp(getCell(cells, columns.date), false).date) !== null
 }
 
 /** Sorting a sheet can move entries above the header, where they would be taken for titles. */

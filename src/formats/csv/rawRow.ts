@@ -14,7 +14,7 @@ export interface RawRow
 const EMPTY_TIMESTAMP: Timestamp = { text: '', date: null, time: null }
 const TOTALS_LABEL = /\b((sub)?totals?|sum|\w*summe|(ins)?gesamt\w*)\b/i
 
-function getCell(cells: readonly string[], column: Column | undefined): string {
+export function getCell(cells: readonly string[], column: Column | undefined): string {
     const cell = ((column && cells[column.index]) ?? '').trim()
     // Toggl Track writes "-" for an empty value.
     return /^[-–—]$/.test(cell) ? '' : cell

@@ -91,7 +91,7 @@ export const csvImport: Translation<typeof english> = {
     rowErrors: {
         unclosedQuote: 'Ein Anführungszeichen wird nicht geschlossen: {{value}}',
         joinedByQuotes:
-            'Einzelne Anführungszeichen verbinden sie mit anderen Zeilen. Entferne sie: {{value}}',
+            'Einzelne Anführungszeichen verbinden sie mit anderen Zeilen. Entferne die Zeichen: {{value}}',
         tooManyCells:
             'Sie hat mehr Werte als Spalten. Setze einen Wert mit Komma oder Semikolon in Anführungszeichen: {{value}}',
         aboveHeader: 'Sie steht über den Spaltennamen. Verschiebe sie darunter.',

@@ -86,7 +86,7 @@ export const csvImport = {
     line: 'Line {{line}}',
     rowErrors: {
         unclosedQuote: 'A quotation mark is never closed: {{value}}',
-        joinedByQuotes: 'Stray quotation marks join it to other rows. Remove them: {{value}}',
+        joinedByQuotes: 'Stray quotation marks join it to other rows. Remove the marks: {{value}}',
         tooManyCells:
             'It has more values than columns. Put a value with a comma or semicolon in quotation marks: {{value}}',
         aboveHeader: 'It is above the column names. Move it below them.',
