@@ -96,6 +96,11 @@ const CLOCK_READS = [
     },
 ]
 
+const DUPLICATE_NAVIGATION = {
+    selector: 'MemberExpression[object.name="router"][property.name="push"]',
+    message: 'router.push opens two screens on a double tap; use router.navigate.',
+}
+
 export default defineConfig(
     globalIgnores([
         '**/.expo',
@@ -104,7 +109,6 @@ export default defineConfig(
         'dist',
         'coverage',
         'test-results',
-        '.toolchain',
         '**/expo-env.d.ts',
     ]),
     eslint.configs.recommended,
@@ -149,7 +153,14 @@ export default defineConfig(
     {
         files: ['src/**'],
         ignores: [...JEST_FILES, 'src/plugins/**'],
-        rules: { 'no-restricted-syntax': ['error', ...MISSING_IN_HERMES, ...CLOCK_READS] },
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                ...MISSING_IN_HERMES,
+                ...CLOCK_READS,
+                DUPLICATE_NAVIGATION,
+            ],
+        },
     },
     {
         files: ['src/services/expo/deviceServices.ts'],

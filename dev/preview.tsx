@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo'
 import './coveredScreens.css'
 import { useDeviceStore, type DeviceState } from './fakes/deviceStore'
-import { leaveAndReturn } from './fakes/lifecycle'
+import { simulateAppSwitch } from './fakes/lifecycle'
 import './panel/panel.css'
 import { PreviewRoot } from './PreviewRoot'
 import { createPreviewServices } from './previewServices'
@@ -9,7 +9,7 @@ import { createPreviewServices } from './previewServices'
 /** What end-to-end tests can call in the page. */
 interface PreviewHandle {
     setDevice(changes: Partial<DeviceState>): void
-    leaveAndReturn(): void
+    simulateAppSwitch(): void
 }
 
 declare global {
@@ -20,7 +20,7 @@ globalThis.hourmarkPreview = {
     setDevice(changes) {
         useDeviceStore.setState(changes)
     },
-    leaveAndReturn,
+    simulateAppSwitch,
 }
 
 const services = createPreviewServices()

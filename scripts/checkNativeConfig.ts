@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os'
 import path from 'node:path'
 import { after, before, describe, it } from 'node:test'
 import { AndroidConfig } from 'expo/config-plugins'
+import appConfig from '../app.config'
 
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'hourmark-prebuild-'))
 
@@ -77,6 +78,7 @@ after(() => {
 
 void describe('Android', () => {
     const manifestPath = 'android/app/src/main/AndroidManifest.xml'
+    const hasAlarmPlugin = appConfig.plugins?.includes('./src/plugins/withFullScreenAlarm.ts')
 
     void it('has only the expected permissions in a release build', async () => {
         assert.deepEqual(await listPermissions('release'), [
@@ -85,7 +87,7 @@ void describe('Android', () => {
             'POST_NOTIFICATIONS',
             'RECEIVE_BOOT_COMPLETED',
             'SCHEDULE_EXACT_ALARM',
-            ...(readText(manifestPath).includes('AlarmActivity') ? ['USE_FULL_SCREEN_INTENT'] : []),
+            ...(hasAlarmPlugin ? ['USE_FULL_SCREEN_INTENT'] : []),
             'VIBRATE',
         ])
     })

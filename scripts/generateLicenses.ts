@@ -1,4 +1,4 @@
-// Writes the data of the licences screen from the packages in the output of `npm run build`.
+// Writes the data of the licenses screen from the packages in the output of `npm run build`.
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 import { readExportedBundles, readJson } from './exportedBundles'
@@ -41,7 +41,7 @@ function splitParagraphs(text: string): string[] {
         .filter((paragraph) => paragraph !== '')
 }
 
-// The icon package's own licence covers its code, not the artwork in its font.
+// The icon package's own license covers its code, not the artwork in its font.
 const ICON_FONT_NOTICE = {
     name: 'Material Design Icons by Pictogrammers',
     license: 'Apache-2.0',
@@ -54,7 +54,7 @@ const sortedNotices = [...noticeByName.values()].sort((first, second) =>
     first.name.localeCompare(second.name, 'en'),
 )
 
-// Most licences share their paragraphs, so each paragraph is stored once.
+// Most licenses share their paragraphs, so each paragraph is stored once.
 const paragraphs = [...new Set(sortedNotices.flatMap(({ text }) => splitParagraphs(text)))]
 const packages = sortedNotices.map(({ name, license, text }) => ({
     name,

@@ -41,7 +41,7 @@ export function listScheduledIds({ services }: TestContext): string[] {
     return services.scheduler.scheduled.map(({ id }) => id)
 }
 
-/** The recorded calls that scheduled or cancelled something. */
+/** The recorded calls that scheduled or canceled something. */
 export function listScheduleChanges({ services }: TestContext): string[] {
     return services.scheduler.calls.filter((call) => /^(schedule|cancel) /.test(call))
 }

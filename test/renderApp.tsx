@@ -10,7 +10,7 @@ export interface TestApp extends TestContext {
     openTab(name: string): Promise<void>
     /** Moves the device clock and the timers forward together. */
     advanceTime(durationMs: number): Promise<void>
-    /** Kills the app. `launchApp` starts it again on the same database and fakes. */
+    /** Kills the app. `renderWithContext` starts it again on the same database and fakes. */
     quit(): Promise<void>
 }
 
@@ -26,7 +26,7 @@ export async function flushEffects(): Promise<void> {
  * Starts the real routes on the fakes of `context`. The app opens its own repository, so it does not
  * observe writes made through `context.repository` until its next refresh.
  */
-export async function launchApp(context: TestContext, initialUrl = '/'): Promise<TestApp> {
+export async function renderWithContext(context: TestContext, initialUrl = '/'): Promise<TestApp> {
     const { services } = context
     const rendered = await renderRouter('./src/app', {
         initialUrl,
@@ -62,5 +62,5 @@ export async function renderApp({
     url,
     ...setup
 }: TestSetup & { url?: string } = {}): Promise<TestApp> {
-    return launchApp(await createTestContext(setup), url)
+    return renderWithContext(await createTestContext(setup), url)
 }

@@ -3,7 +3,7 @@ import { getItem } from '../../src/domain/array'
 import type { Activity } from '../../src/domain/types'
 import type { Random } from './random'
 
-/** The colours start after the default activity's. */
+/** The colors start after the default activity's. */
 export function createActivities(names: string[], random: Random, nowMs: number): Activity[] {
     return names.map((name, index) =>
         createActivity(

@@ -7,7 +7,7 @@ function emitState(state: LifecycleState): void {
 }
 
 /** Simulates a visit to another app, such as the system settings. */
-export function leaveAndReturn(): void {
+export function simulateAppSwitch(): void {
     emitState('background')
     emitState('foreground')
 }

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react'
-import { leaveAndReturn } from '../fakes/lifecycle'
+import { simulateAppSwitch } from '../fakes/lifecycle'
 import { BackupFileButtons } from './BackupFileButtons'
 import { DemoDataButtons } from './DemoDataButtons'
 import { DeviceSelect } from './DeviceSelect'
@@ -19,7 +19,7 @@ export function DevPanel(): ReactElement {
     function closePanel(): void {
         setIsOpen(false)
         // The panel stands for the system settings, after which the app reads permissions again.
-        leaveAndReturn()
+        simulateAppSwitch()
     }
 
     if (!isOpen) {

@@ -1,6 +1,6 @@
 import { test } from '../support/fixtures'
 
-test('about and licences', async ({ page, preview, t, capture }) => {
+test('about and licenses', async ({ page, preview, t, capture }) => {
     await preview.open('/about')
     await page.getByText(t('about.storedTitle')).waitFor()
     await capture('overview')

@@ -29,8 +29,8 @@ test('a working day', async ({ page, preview, t, capture }) => {
     await capture('switch')
     await getButton(t('common.cancel')).click()
 
-    await getButton(t('clock.startBreak')).click()
-    await getButton(t('clock.resume')).waitFor()
+    await getButton(t('common.startBreak')).click()
+    await getButton(t('common.resume')).waitFor()
     await preview.setNow('2026-06-10 16:40:00')
     await page.getByText('0:12:18').waitFor()
     await capture('break')
@@ -52,7 +52,7 @@ test('a forgotten clock-out', async ({ page, preview, t, capture }) => {
         isNotePrivate: true,
     })
     await preview.open('/', { activities: [activity], entries: [entry] })
-    await page.getByRole('textbox', { name: t('clock.earlier.end') }).fill('23:30')
+    await page.getByRole('textbox', { name: t('entryForm.end') }).fill('23:30')
     await capture('overlong-question')
 
     await page.getByRole('button', { name: t('clock.overlong.stillWorking') }).click()

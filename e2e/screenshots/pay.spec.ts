@@ -44,13 +44,13 @@ test('rate history', async ({ page, preview, t, capture }) => {
 
 test('rates of a deleted activity', async ({ page, preview, t, capture }) => {
     await preview.open('/rates/unknown')
-    await page.getByText(t('pay.missingActivityTitle')).waitFor()
+    await page.getByText(t('activities.missing')).waitFor()
     await capture('missing')
 })
 
 test('export settings', async ({ page, preview, t, capture }) => {
     await preview.open('/export-settings')
-    await page.getByLabel(t('pay.exportSettings.name')).fill('Alex Lee')
+    await page.getByLabel(t('exportSettings.name')).fill('Alex Lee')
     await capture('export-settings')
 })
 
@@ -69,7 +69,7 @@ test('report actions', async ({ page, preview, t, capture }) => {
         end: '2026-06-08 11:00',
         note: 'Inventory',
     })
-    const exportButton = page.getByRole('button', { name: t('pay.export'), exact: true })
+    const exportButton = page.getByRole('button', { name: t('reports.export'), exact: true })
     await preview.open('/reports', { entries: [entry] })
     await exportButton.scrollIntoViewIfNeeded()
     await capture('actions')

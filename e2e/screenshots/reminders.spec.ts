@@ -16,12 +16,12 @@ test('reminder list', async ({ page, preview, t, capture }) => {
     await capture('list')
 
     await preview.setDevice({ notificationPermission: 'denied' })
-    await preview.leaveAndReturn()
+    await preview.simulateAppSwitch()
     await page.getByText(t('reminders.permission.denied')).waitFor()
     await capture('permission-denied')
 
     await preview.setDevice({ notificationPermission: 'granted', exactAlarmPermission: 'denied' })
-    await preview.leaveAndReturn()
+    await preview.simulateAppSwitch()
     await page.getByText(t('reminders.permission.inexact')).waitFor()
     await capture('exact-alarm-denied')
 

@@ -28,6 +28,6 @@ test('target with history', async ({ page, preview, t, capture }) => {
     await capture('turn-off')
     await page.getByRole('button', { name: t('common.cancel') }).click()
 
-    await page.getByText(t('target.historyValue', { duration: '8:00' })).scrollIntoViewIfNeeded()
+    await page.getByText(t('target.perDay', { duration: '8:00' })).scrollIntoViewIfNeeded()
     await capture('history')
 })

@@ -16,4 +16,4 @@ function findChromium(): string {
     return executablePath
 }
 
-export const LAUNCH_OPTIONS = { executablePath: findChromium(), args: ['--disable-quic'] }
+export const LAUNCH_OPTIONS = { executablePath: findChromium() }

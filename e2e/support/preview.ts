@@ -21,7 +21,7 @@ export interface Preview {
     setNow(time: string): Promise<void>
     setDevice(changes: Partial<DeviceState>): Promise<void>
     /** Sends the app to the background and back. */
-    leaveAndReturn(): Promise<void>
+    simulateAppSwitch(): Promise<void>
 }
 
 export function createPreview(page: Page): Preview {
@@ -67,6 +67,6 @@ export function createPreview(page: Page): Preview {
         relaunch: launchApp,
         setNow: (time) => setDevice({ fixedNowMs: parseTime(time) }),
         setDevice,
-        leaveAndReturn: () => page.evaluate(() => hourmarkPreview.leaveAndReturn()),
+        simulateAppSwitch: () => page.evaluate(() => hourmarkPreview.simulateAppSwitch()),
     }
 }

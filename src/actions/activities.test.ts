@@ -35,7 +35,7 @@ describe('saveActivity', () => {
         })
     })
 
-    it('lets an activity change the case of its own name, and its colour', async () => {
+    it('lets an activity change the case of its own name, and its color', async () => {
         const context = await createTestContext()
 
         await saveActivity(context, { ...NEW_ACTIVITY, id: WORK_ID, name: 'WORK' })
@@ -73,7 +73,7 @@ describe('saveActivity', () => {
         const context = await createTestContext({ activities: [ARCHIVED] })
 
         expect(await saveActivity(context, { ...NEW_ACTIVITY, name })).toEqual({
-            status: 'refused',
+            status: 'invalid',
             error,
         })
     })

@@ -5,9 +5,8 @@ import {
     validateActivityName,
     type ActivityNameError,
 } from '../domain/activity'
-import { getClockState } from '../domain/clockState'
 import type { Activity } from '../domain/types'
-import { findCurrentEntry } from './clockState'
+import { queryClockState } from './clockState'
 import type { ActionContext } from './context'
 
 export interface ActivityInput extends Pick<Activity, 'name' | 'color' | 'isIncludedInTarget'> {
@@ -16,7 +15,7 @@ export interface ActivityInput extends Pick<Activity, 'name' | 'color' | 'isIncl
 }
 
 export type SaveActivityResult =
-    { status: 'saved' } | { status: 'refused'; error: ActivityNameError }
+    { status: 'saved' } | { status: 'invalid'; error: ActivityNameError }
 
 export interface ActivityUsage {
     /** Has a key for each activity with entries. */
@@ -26,7 +25,7 @@ export interface ActivityUsage {
 }
 
 async function findRunningActivityId(queries: Queries, nowMs: number): Promise<string | null> {
-    const state = getClockState(await findCurrentEntry(queries), nowMs)
+    const state = await queryClockState(queries, nowMs)
     return state.kind === 'out' ? null : state.entry.activityId
 }
 
@@ -46,7 +45,7 @@ export function saveActivity(
 ): Promise<SaveActivityResult> {
     return repository.runTransaction(async (transaction) => {
         const error = validateActivityName(name, id, await transaction.activities.list())
-        if (error) return { status: 'refused', error }
+        if (error) return { status: 'invalid', error }
 
         const fields = { name: normalizeActivityName(name), color, isIncludedInTarget }
         if (id === null) {

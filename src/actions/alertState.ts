@@ -7,10 +7,9 @@ import {
     type AlertState,
     type Snooze,
 } from '../domain/alert'
-import { getClockState } from '../domain/clockState'
 import { DAY_MS } from '../domain/duration'
 import type { Services } from '../services/services'
-import { findCurrentEntry } from './clockState'
+import { queryClockState } from './clockState'
 import type { ActionContext } from './context'
 
 export const SNOOZES_KEY: DeviceStateKey<Snooze[]> = { name: 'snoozes', defaultValue: [] }
@@ -30,14 +29,14 @@ export const HANDLED_RESPONSES_KEY: DeviceStateKey<string[]> = {
 const SHIFT_LOOKBACK_MS = 3 * DAY_MS
 
 export interface LimitExceeded {
-    kind: 'limitExceeded'
+    status: 'limitExceeded'
     requiredCount: number
     maxCount: number
 }
 
 async function queryAlertState(queries: Queries, nowMs: number): Promise<AlertState> {
     const settings = await queries.settings.get()
-    const clock = getClockState(await findCurrentEntry(queries), nowMs)
+    const clock = await queryClockState(queries, nowMs)
     const recentEntries =
         clock.kind === 'in' && settings.shiftReminderMinutes !== null
             ? await queries.entries.listSpansInRange({
@@ -75,6 +74,6 @@ export function checkTriggerLimit(
     const maxCount = services.scheduler.maxScheduledCount
     const requiredCount = countRequiredTriggers({ ...state, ...changes }, nowMs)
     return requiredCount > Math.max(maxCount, countRequiredTriggers(state, nowMs))
-        ? { kind: 'limitExceeded', requiredCount, maxCount }
+        ? { status: 'limitExceeded', requiredCount, maxCount }
         : null
 }

@@ -4,12 +4,12 @@ import { BACKUP_MIME_TYPE, formatBackupFileName } from '../formats/backup'
 import type { BackupDirectories } from '../services/backupDirectories'
 import { createBackupFile } from './backupFile'
 import {
-    AUTOMATIC_BACKUP,
-    LAST_BACKUP_AT,
+    AUTOMATIC_BACKUP_KEY,
+    LAST_BACKUP_AT_KEY,
     type AutomaticBackup,
     type AutomaticBackupFile,
 } from './backupState'
-import type { ActionContext } from './context'
+import type { ActionContext, ProgressListener } from './context'
 import { isStorageFullError } from './storageError'
 
 /** One run of automatic backup. */
@@ -31,19 +31,16 @@ function updateState(
     lastBackupAt?: number,
 ): Promise<boolean> {
     return context.repository.runTransaction(async ({ deviceState }) => {
-        const state = await deviceState.get(AUTOMATIC_BACKUP)
+        const state = await deviceState.get(AUTOMATIC_BACKUP_KEY)
         if (state?.directory.uri !== directoryUri) return false
-        await deviceState.set(AUTOMATIC_BACKUP, { ...state, ...getChanges(state) })
-        if (lastBackupAt !== undefined) await deviceState.set(LAST_BACKUP_AT, lastBackupAt)
+        await deviceState.set(AUTOMATIC_BACKUP_KEY, { ...state, ...getChanges(state) })
+        if (lastBackupAt !== undefined) await deviceState.set(LAST_BACKUP_AT_KEY, lastBackupAt)
         return true
     })
 }
 
 /** Always writes a new file: document providers cannot rename, so none can be replaced atomically. */
-async function writeNewFile(
-    run: BackupRun,
-    onProgress?: (fraction: number) => void,
-): Promise<void> {
+async function writeNewFile(run: BackupRun, onProgress?: ProgressListener): Promise<void> {
     const { context, directories, directoryUri } = run
     const { content, createdAt, dataRevision } = await createBackupFile(context, onProgress)
     const fileName = formatBackupFileName(createdAt)
@@ -88,7 +85,7 @@ function listObsoleteFiles(files: readonly AutomaticBackupFile[]): AutomaticBack
 }
 
 async function deleteObsoleteFiles(run: BackupRun): Promise<void> {
-    const state = await run.context.repository.deviceState.get(AUTOMATIC_BACKUP)
+    const state = await run.context.repository.deviceState.get(AUTOMATIC_BACKUP_KEY)
     for (const { uri } of listObsoleteFiles(state?.files ?? [])) {
         try {
             await run.directories.deleteFile(uri)
@@ -106,11 +103,11 @@ async function deleteObsoleteFiles(run: BackupRun): Promise<void> {
  */
 export function runAutomaticBackup(
     context: ActionContext,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<void> {
     return runMutex.runExclusive(async () => {
         const directories = context.services.backupDirectories
-        const state = await context.repository.deviceState.get(AUTOMATIC_BACKUP)
+        const state = await context.repository.deviceState.get(AUTOMATIC_BACKUP_KEY)
         if (directories === null || !state?.isEnabled) return
         if (state.dataRevision === (await context.repository.getDataRevision())) return
 
@@ -128,14 +125,14 @@ export function runAutomaticBackup(
 /** Asks for a directory and writes the first file. Changes nothing if the user cancels. */
 export async function enableAutomaticBackup(
     context: ActionContext,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<void> {
     const directory = await context.services.backupDirectories?.pickDirectory()
     if (!directory) return
 
     await context.repository.runTransaction(async ({ deviceState }) => {
-        const previousState = await deviceState.get(AUTOMATIC_BACKUP)
-        await deviceState.set(AUTOMATIC_BACKUP, {
+        const previousState = await deviceState.get(AUTOMATIC_BACKUP_KEY)
+        await deviceState.set(AUTOMATIC_BACKUP_KEY, {
             isEnabled: true,
             directory,
             files: previousState?.directory.uri === directory.uri ? previousState.files : [],
@@ -149,7 +146,7 @@ export async function enableAutomaticBackup(
 /** Leaves the files where they are. */
 export function disableAutomaticBackup({ repository }: ActionContext): Promise<void> {
     return repository.runTransaction(async ({ deviceState }) => {
-        const state = await deviceState.get(AUTOMATIC_BACKUP)
-        await deviceState.set(AUTOMATIC_BACKUP, state && { ...state, isEnabled: false })
+        const state = await deviceState.get(AUTOMATIC_BACKUP_KEY)
+        await deviceState.set(AUTOMATIC_BACKUP_KEY, state && { ...state, isEnabled: false })
     })
 }

@@ -43,29 +43,31 @@ export function resetAutomationToken({ repository, services }: ActionContext): P
     )
 }
 
-export type LinkVerdict =
-    { kind: 'accepted'; command: LinkCommand } | { kind: 'unauthorized' } | { kind: 'ignored' }
+export type ClaimLinkResult =
+    | { status: 'accepted'; command: LinkCommand }
+    | { status: 'unauthorized' }
+    | { status: 'ignored' }
 
 /** Decides whether `url` may run its command. A duplicate and any link of another kind are ignored. */
 export async function claimAutomationLink(
     context: ActionContext,
     url: string,
-): Promise<LinkVerdict> {
+): Promise<ClaimLinkResult> {
     const link = parseAutomationLink(url)
-    if (link === null) return { kind: 'ignored' }
+    if (link === null) return { status: 'ignored' }
 
     const { command, token } = link
     const openedAt = context.services.getNowMs()
     if (token === null || token !== (await loadAutomationToken(context)))
-        return { kind: 'unauthorized' }
+        return { status: 'unauthorized' }
 
     return context.repository.runTransaction(async ({ deviceState }) => {
         const lastLink = await deviceState.get(LAST_LINK_KEY)
         const isDuplicate =
             lastLink?.command === command &&
             Math.abs(openedAt - lastLink.openedAt) < DUPLICATE_WINDOW_MS
-        if (isDuplicate) return { kind: 'ignored' }
+        if (isDuplicate) return { status: 'ignored' }
         await deviceState.set(LAST_LINK_KEY, { command, openedAt })
-        return { kind: 'accepted', command }
+        return { status: 'accepted', command }
     })
 }

@@ -1,7 +1,7 @@
 import type { Queries } from '../db/tables'
 import type { TimeEntry } from '../domain/types'
 import { BACKUP_FOOTER, formatBackupEntries, formatBackupHeader } from '../formats/backup'
-import type { ActionContext } from './context'
+import type { ActionContext, ProgressListener } from './context'
 
 export interface BackupFile {
     content: Uint8Array
@@ -13,7 +13,7 @@ export interface BackupFile {
 interface WriteBackupOptions {
     createdAt: number
     writeChunk: (chunk: string) => Promise<void> | void
-    onProgress?: (fraction: number) => void
+    onProgress?: ProgressListener
 }
 
 const ENTRIES_PER_CHUNK = 1000
@@ -63,7 +63,7 @@ function concatenateBytes(chunks: readonly Uint8Array[]): Uint8Array {
  */
 export async function createBackupFile(
     { repository, services }: ActionContext,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<BackupFile> {
     const encoder = new TextEncoder()
     for (;;) {

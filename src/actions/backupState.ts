@@ -28,17 +28,17 @@ export interface LastRestore {
     replacedEntryCount: number
 }
 
-export const AUTOMATIC_BACKUP: DeviceStateKey<AutomaticBackup | null> = {
+export const AUTOMATIC_BACKUP_KEY: DeviceStateKey<AutomaticBackup | null> = {
     name: 'automaticBackup',
     defaultValue: null,
 }
 
-export const LAST_BACKUP_AT: DeviceStateKey<number | null> = {
+export const LAST_BACKUP_AT_KEY: DeviceStateKey<number | null> = {
     name: 'lastBackupAt',
     defaultValue: null,
 }
 
-export const LAST_RESTORE: DeviceStateKey<LastRestore | null> = {
+export const LAST_RESTORE_KEY: DeviceStateKey<LastRestore | null> = {
     name: 'lastRestore',
     defaultValue: null,
 }
@@ -55,10 +55,10 @@ export async function loadBackupStatus({
     repository,
     services,
 }: ActionContext): Promise<BackupStatus> {
-    const automaticBackup = await repository.deviceState.get(AUTOMATIC_BACKUP)
+    const automaticBackup = await repository.deviceState.get(AUTOMATIC_BACKUP_KEY)
     return {
-        lastBackupAt: await repository.deviceState.get(LAST_BACKUP_AT),
-        lastRestore: await repository.deviceState.get(LAST_RESTORE),
+        lastBackupAt: await repository.deviceState.get(LAST_BACKUP_AT_KEY),
+        lastRestore: await repository.deviceState.get(LAST_RESTORE_KEY),
         isAutomaticBackupSupported: services.backupDirectories !== null,
         automaticBackup: automaticBackup?.isEnabled
             ? { directory: automaticBackup.directory, failure: automaticBackup.failure }

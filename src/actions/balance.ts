@@ -7,18 +7,18 @@ import { buildWorkday, getTargetMinutes, sumBalanceMs, type Workday } from '../d
 import type { LocalDate } from '../domain/types'
 import type { ActionContext } from './context'
 
-// A tap waits for at most one page.
+// The page size bounds how long one query holds the database mutex.
 const SPANS_PER_PAGE = 1000
 
 /** An instant before the end of any entry whose shift continues into `date`. */
-function getShiftLookbackMs(date: LocalDate): number {
+function getLookbackStartAt(date: LocalDate): number {
     return getDayStartMs(date) - MAX_BREAK_MS - 1
 }
 
 /** Reads from yesterday on: a shift that has lasted longer than that is past any target. */
 export async function loadWorkday({ repository, services }: ActionContext): Promise<Workday> {
     const nowMs = services.getNowMs()
-    const startAt = getShiftLookbackMs(addDays(getLocalDate(nowMs), -1))
+    const startAt = getLookbackStartAt(addDays(getLocalDate(nowMs), -1))
     const [entries, activities, targets] = await Promise.all([
         repository.entries.listSpansInRange({ startAt, endAt: nowMs + 1 }),
         repository.activities.list(),
@@ -35,14 +35,14 @@ export async function loadBalance({ repository, services }: ActionContext): Prom
 
     const excludedActivityIds = getExcludedActivityIds(await repository.activities.list())
     const { startingBalanceMinutes } = await repository.settings.get()
-    const lookbackMs = getShiftLookbackMs(getItem(targets, 0).effectiveDate)
+    const lookbackStartAt = getLookbackStartAt(getItem(targets, 0).effectiveDate)
 
-    // The first page is the entry that runs at `lookbackMs`, which may have started long before.
+    // The first page is the entry that runs at `lookbackStartAt`, which may have started long before.
     let spans = await repository.entries.listSpansInRange({
-        startAt: lookbackMs,
-        endAt: lookbackMs + 1,
+        startAt: lookbackStartAt,
+        endAt: lookbackStartAt + 1,
     })
-    let cursorAt = lookbackMs
+    let cursorAt = lookbackStartAt
     const shifts: Shift[] = []
     do {
         appendShifts(shifts, spans, excludedActivityIds)

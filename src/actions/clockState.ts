@@ -8,6 +8,10 @@ export async function findCurrentEntry({ entries }: Queries): Promise<TimeEntry 
     return (await entries.getOpen()) ?? (await entries.getLatest())
 }
 
-export async function loadClockState({ repository, services }: ActionContext): Promise<ClockState> {
-    return getClockState(await findCurrentEntry(repository), services.getNowMs())
+export async function queryClockState(queries: Queries, nowMs: number): Promise<ClockState> {
+    return getClockState(await findCurrentEntry(queries), nowMs)
+}
+
+export function loadClockState({ repository, services }: ActionContext): Promise<ClockState> {
+    return queryClockState(repository, services.getNowMs())
 }

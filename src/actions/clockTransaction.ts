@@ -1,10 +1,10 @@
 import type { DeviceStateKey } from '../db/deviceStateTable'
 import type { Transaction } from '../db/tables'
-import { getClockState, isOverlong, type ClockState } from '../domain/clockState'
+import { isOverlong, type ClockState } from '../domain/clockState'
 import { createEntry } from '../domain/entry'
 import type { EndReason, LocationStatus, Settings, TimeEntry } from '../domain/types'
 import { createRefusal, type ClockChange, type ClockResult } from './clockResult'
-import { findCurrentEntry } from './clockState'
+import { queryClockState } from './clockState'
 import type { ActionContext } from './context'
 import { captureLocation, type StampTarget } from './locationCapture'
 import { runWithNoteDrafts } from './noteDraft'
@@ -25,7 +25,7 @@ export interface ClockTransaction {
 
 const DOUBLE_TAP_MS = 500
 
-const LAST_CHANGE_AT: DeviceStateKey<number | null> = {
+const LAST_CHANGE_AT_KEY: DeviceStateKey<number | null> = {
     name: 'lastClockChangeAt',
     defaultValue: null,
 }
@@ -43,7 +43,7 @@ async function createClockTransaction(
     stampTargets: StampTarget[],
 ): Promise<ClockTransaction> {
     const settings = await transaction.settings.get()
-    const state = getClockState(await findCurrentEntry(transaction), tapAt)
+    const state = await queryClockState(transaction, tapAt)
 
     function requestStamp(target: StampTarget, isAtTap: boolean): LocationStatus {
         if (!settings.locationEnabled || !isAtTap) return 'off'
@@ -113,13 +113,13 @@ export async function runClockTransaction(
     const stampTargets: StampTarget[] = []
 
     const result = await runWithNoteDrafts(context, async (transaction) => {
-        if (isDoubleTap(await transaction.deviceState.get(LAST_CHANGE_AT), tapAt)) {
+        if (isDoubleTap(await transaction.deviceState.get(LAST_CHANGE_AT_KEY), tapAt)) {
             return createRefusal('doubleTap')
         }
         const clock = await createClockTransaction(context, transaction, tapAt, stampTargets)
         const callbackResult = await callback(clock)
         if (callbackResult.kind === 'changed') {
-            await transaction.deviceState.set(LAST_CHANGE_AT, tapAt)
+            await transaction.deviceState.set(LAST_CHANGE_AT_KEY, tapAt)
         }
         return callbackResult
     })

@@ -6,3 +6,6 @@ export interface ActionContext {
     repository: Repository
     services: Services
 }
+
+/** `fraction` runs from 0 to 1. */
+export type ProgressListener = (fraction: number) => void

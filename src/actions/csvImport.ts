@@ -1,11 +1,15 @@
 import type { Queries } from '../db/tables'
-import { ACTIVITY_COLORS, createActivity, pickUnusedColor } from '../domain/activity'
-import { createActivityNameLookup } from '../domain/activityNames'
+import {
+    ACTIVITY_COLORS,
+    createActivity,
+    createActivityNameLookup,
+    pickLeastUsedColor,
+} from '../domain/activity'
 import { createEntry, getEffectiveEndAt } from '../domain/entry'
 import { planImport, type ImportPlan, type ImportRow, type SkippedRow } from '../domain/importPlan'
 import { foldCase } from '../domain/text'
 import type { Activity, TimeRange } from '../domain/types'
-import type { ActionContext } from './context'
+import type { ActionContext, ProgressListener } from './context'
 
 export type NewActivity = Pick<Activity, 'name' | 'color'>
 
@@ -42,7 +46,7 @@ function listNewActivities(
         // Repeating the first round of colors keeps a file with thousands of names linear.
         const color =
             newActivities.at(-ACTIVITY_COLORS.length)?.color ??
-            pickUnusedColor([...storedActivities, ...newActivities])
+            pickLeastUsedColor([...storedActivities, ...newActivities])
         newActivities.push({ name, color })
     }
     return newActivities
@@ -76,7 +80,7 @@ export async function loadImportPlan(
 export function importCsvRows(
     { repository, services }: ActionContext,
     rows: readonly ImportRow[],
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<CsvImportResult> {
     return repository.runTransaction(async (transaction) => {
         const nowMs = services.getNowMs()

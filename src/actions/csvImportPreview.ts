@@ -7,7 +7,7 @@ import {
     type EntryCsvOptions,
     type EntryCsvResult,
 } from '../formats/entryCsv'
-import type { ActionContext } from './context'
+import type { ActionContext, ProgressListener } from './context'
 import { getOverallRange, loadImportPlan, type NewActivity } from './csvImport'
 import { loadLocalization } from './settings'
 import { yieldToEventLoop } from './yieldToEventLoop'
@@ -34,7 +34,7 @@ type CsvPreviewResult =
 async function parseWithProgress(
     text: string,
     options: EntryCsvOptions,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<EntryCsvResult> {
     const steps = parseEntryCsvInSteps(text, options)
     let step = steps.next()
@@ -50,7 +50,7 @@ async function parseWithProgress(
 export async function previewCsvImport(
     context: ActionContext,
     { text, dateOrder }: EntryCsvOptions & { text: string },
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<CsvPreviewResult> {
     const content = await parseWithProgress(text, { dateOrder }, onProgress)
     if (content.status === 'refused') return { status: 'refused', error: content.errors[0] }

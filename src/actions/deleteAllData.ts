@@ -10,7 +10,7 @@ import { insertInitialData } from './startup'
  */
 export async function deleteAllData(context: ActionContext): Promise<{ isCleanedUp: boolean }> {
     const { repository, services } = context
-    // Storing the drafts first takes them out of memory.
+    // Storing the pending note drafts first also clears them from the context.
     await runWithNoteDrafts(context, async (transaction) => {
         await transaction.deleteAllRows()
         await insertInitialData(transaction, services)

@@ -282,7 +282,7 @@ describe('failure part-way through scheduling', () => {
 })
 
 describe('other failures', () => {
-    it('reports a trigger that cannot be cancelled', async () => {
+    it('reports a trigger that cannot be canceled', async () => {
         const { context, onFailure } = await startSyncedContext({ reminders: [LUNCH] })
         failSchedulerCall(context, 'cancel lunch.0')
 

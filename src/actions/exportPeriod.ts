@@ -1,13 +1,13 @@
 import { getPayRange } from '../domain/pay'
 import { getPeriodRange } from '../domain/period'
 import type { Settings } from '../domain/types'
-import { writeWorkbook } from '../formats/workbook'
+import { writeWorkbook } from '../formats/workbook/workbook'
 import {
     buildWorkbookRows,
     type WorkbookLabels,
     type WorkbookOptions,
     type WorkbookRow,
-} from '../formats/workbookData'
+} from '../formats/workbook/workbookData'
 import { createLocalization, type Localization } from '../i18n/localization'
 import { formatOvertimeRule } from '../i18n/payRate'
 import type { ActionContext } from './context'
@@ -110,7 +110,7 @@ export async function exportPeriod(
         uri: await services.files.writeCacheFile(`Hourmark ${periodName}.xlsx`, bytes),
         mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
         uti: 'org.openxmlformats.spreadsheetml.sheet',
-        dialogTitle: localization.t('pay.export'),
+        dialogTitle: localization.t('reports.export'),
     })
     return { status: 'shared' }
 }

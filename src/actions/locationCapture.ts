@@ -36,7 +36,7 @@ async function requestFix(location: LocationProvider): Promise<CaptureResult> {
 }
 
 /** Android stops timers in the background, so the timeout is also checked against the current time. */
-function isTimely(result: CaptureResult, tapAt: number, nowMs: number): boolean {
+function isFreshAndWithinTimeout(result: CaptureResult, tapAt: number, nowMs: number): boolean {
     const isFresh = result === 'denied' || result.measuredAt >= tapAt - MAX_FIX_AGE_MS
     return isFresh && Math.abs(nowMs - tapAt) <= FIX_TIMEOUT_MS
 }
@@ -84,7 +84,7 @@ export async function captureLocation(context: ActionContext, capture: Capture):
     try {
         const result = await requestFix(services.location)
         const nowMs = services.getNowMs()
-        if (!isTimely(result, capture.tapAt, nowMs)) return
+        if (!isFreshAndWithinTimeout(result, capture.tapAt, nowMs)) return
 
         await repository.runTransaction(async (transaction) => {
             const { locationEnabled } = await transaction.settings.get()

@@ -7,7 +7,7 @@ describe('setLocationEnabled', () => {
 
         const result = await setLocationEnabled(context, true)
 
-        expect(result).toEqual({ isDenied: false })
+        expect(result).toEqual({ status: 'saved' })
         expect(await context.repository.settings.get()).toMatchObject({ locationEnabled: true })
     })
 
@@ -17,7 +17,7 @@ describe('setLocationEnabled', () => {
 
         const result = await setLocationEnabled(context, true)
 
-        expect(result).toEqual({ isDenied: true })
+        expect(result).toEqual({ status: 'denied' })
         expect(await context.repository.settings.get()).toMatchObject({ locationEnabled: false })
     })
 

@@ -6,11 +6,11 @@ import { updateSettings } from './settings'
 export async function setLocationEnabled(
     context: ActionContext,
     isEnabled: boolean,
-): Promise<{ isDenied: boolean }> {
+): Promise<{ status: 'saved' | 'denied' }> {
     if (isEnabled && (await context.services.location.requestPermission()) !== 'granted') {
-        return { isDenied: true }
+        return { status: 'denied' }
     }
     await updateSettings(context, { locationEnabled: isEnabled })
     if (!isEnabled) dropPendingFixes(context)
-    return { isDenied: false }
+    return { status: 'saved' }
 }

@@ -205,7 +205,7 @@ describe('reminder after time on the clock', () => {
         expect(scheduler.scheduled).toMatchObject([{ fireAt: parseTime('2026-06-10 17:00') }])
     })
 
-    it.each(['clockOut', 'startBreak'] as const)('is cancelled by %s', async (kind) => {
+    it.each(['clockOut', 'startBreak'] as const)('is canceled by %s', async (kind) => {
         const { context } = await startSyncedContext({
             settings,
             activities: [STUDIO],
@@ -230,7 +230,7 @@ describe('reminder after time on the clock', () => {
         expect(onFailure).not.toHaveBeenCalled()
     })
 
-    it('is not cancelled while it is due and undelivered', async () => {
+    it('is not canceled while it is due and undelivered', async () => {
         const { context } = await startSyncedContext({
             settings,
             activities: [STUDIO],
@@ -259,7 +259,7 @@ describe('reminder after time on a break', () => {
         ])
     })
 
-    it.each(['resume', 'clockOut'] as const)('is cancelled by %s', async (kind) => {
+    it.each(['resume', 'clockOut'] as const)('is canceled by %s', async (kind) => {
         const { context } = await startSyncedContext({ settings, entries: [buildBreakEntry()] })
 
         await runCommandAt(context, '2026-06-10 15:05', { kind })

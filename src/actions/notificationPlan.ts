@@ -43,8 +43,8 @@ function buildLabels(t: TFunction): SchedulerLabels {
         buttons: {
             clockIn: t('common.clockIn'),
             clockOut: t('common.clockOut'),
-            startBreak: t('reminders.buttons.startBreak'),
-            resume: t('reminders.buttons.resume'),
+            startBreak: t('common.startBreak'),
+            resume: t('common.resume'),
             snooze: t('reminders.buttons.snooze', { minutes: SNOOZE_MINUTES }),
         },
     }
@@ -65,7 +65,9 @@ function buildOneOffContent({ id, minutes }: OneOffReminder, t: TFunction): Cont
     return {
         sourceId: id,
         title: t(`reminders.notification.${id}Title`),
-        body: t(`reminders.notification.${id}Body`, { duration: formatAlertMinutes(minutes, t) }),
+        body: t(`reminders.notification.${id}Body`, {
+            duration: formatAlertMinutes({ t }, minutes),
+        }),
         category: isShiftReminder ? 'clockOutReminder' : 'breakReminder',
         channel: 'notification',
     }

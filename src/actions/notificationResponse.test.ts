@@ -168,12 +168,12 @@ describe('snoozeReminder', () => {
             settings: { shiftReminderMinutes: 480 },
         })
 
-        expect(await snoozeReminder(context, sourceId)).toEqual({ kind: 'obsolete' })
+        expect(await snoozeReminder(context, sourceId)).toEqual({ status: 'obsolete' })
     })
 
     it('refuses a 65th pending notification', async () => {
         const context = await createTestContext({ reminders: buildRemindersWithTriggers(64) })
 
-        expect(await snoozeReminder(context, 'filler-0')).toMatchObject({ kind: 'limitExceeded' })
+        expect(await snoozeReminder(context, 'filler-0')).toMatchObject({ status: 'limitExceeded' })
     })
 })

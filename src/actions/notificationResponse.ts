@@ -14,7 +14,7 @@ import { STATUS_NOTIFICATION_ID } from './notificationPlan'
 
 const MAX_HANDLED_RESPONSE_COUNT = 20
 
-type SnoozeResult = { kind: 'snoozed'; fireAt: number } | { kind: 'obsolete' } | LimitExceeded
+type SnoozeResult = { status: 'snoozed'; fireAt: number } | { status: 'obsolete' } | LimitExceeded
 
 /** Records `response` as handled. Returns false if it already was, in this launch or an earlier one. */
 export function claimResponse(
@@ -47,12 +47,12 @@ export function snoozeReminder(context: ActionContext, sourceId: string): Promis
     const fireAt = context.services.getNowMs() + SNOOZE_MINUTES * MINUTE_MS
     return runWithAlertState<SnoozeResult>(context, async ({ deviceState }, state) => {
         const snooze = { sourceId, fireAt, clockKind: state.clock.kind }
-        if (!isSnoozeActive(snooze, state)) return { kind: 'obsolete' }
+        if (!isSnoozeActive(snooze, state)) return { status: 'obsolete' }
 
         const snoozes = [...state.snoozes.filter((other) => other.sourceId !== sourceId), snooze]
         const refusal = checkTriggerLimit(context.services, state, { snoozes })
         if (refusal) return refusal
         await deviceState.set(SNOOZES_KEY, snoozes)
-        return { kind: 'snoozed', fireAt }
+        return { status: 'snoozed', fireAt }
     })
 }

@@ -55,7 +55,7 @@ describe('savePayRate', () => {
     it('keeps earlier rates', async () => {
         const context = await createTestContext({ payRates: [FIRST_RATE] })
 
-        await savePayRate(context, { rate: RAISE })
+        await savePayRate(context, { rate: RAISE, replacedDate: null })
 
         expect(await loadPayRates(context)).toEqual([FIRST_RATE, RAISE])
     })
@@ -64,7 +64,7 @@ describe('savePayRate', () => {
         const context = await createTestContext({ payRates: [RAISE] })
         const correctedRate = { ...RAISE, hourlyRateMinorUnits: 1450 }
 
-        await savePayRate(context, { rate: correctedRate })
+        await savePayRate(context, { rate: correctedRate, replacedDate: null })
 
         expect(await loadPayRates(context)).toEqual([correctedRate])
     })
@@ -73,7 +73,7 @@ describe('savePayRate', () => {
         const context = await createTestContext({ payRates: [FIRST_RATE, RAISE] })
         const movedRate = { ...RAISE, effectiveDate: '2026-06-15' }
 
-        await savePayRate(context, { rate: movedRate, editedDate: RAISE.effectiveDate })
+        await savePayRate(context, { rate: movedRate, replacedDate: RAISE.effectiveDate })
 
         expect(await loadPayRates(context)).toEqual([FIRST_RATE, movedRate])
     })

@@ -31,13 +31,13 @@ export async function loadActivityRates(
     }
 }
 
-/** Replaces the activity's rates from `editedDate` and from `rate.effectiveDate`, if they exist. */
+/** Replaces the activity's rates from `replacedDate` and from `rate.effectiveDate`, if they exist. */
 export function savePayRate(
     { repository }: ActionContext,
-    { rate, editedDate }: { rate: PayRate; editedDate?: LocalDate },
+    { rate, replacedDate }: { rate: PayRate; replacedDate: LocalDate | null },
 ): Promise<void> {
     return repository.runTransaction(async (transaction) => {
-        if (editedDate !== undefined) await transaction.payRates.delete(rate.activityId, editedDate)
+        if (replacedDate !== null) await transaction.payRates.delete(rate.activityId, replacedDate)
         await transaction.payRates.delete(rate.activityId, rate.effectiveDate)
         await transaction.payRates.insert([rate])
     })

@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex'
 import type { DeviceStateKey } from '../db/deviceStateTable'
+import { listActiveActivities } from '../domain/activity'
 import type { QuickAction, QuickActionEvent } from '../services/quickActions'
 import type { ClockCommand } from './clockCommand'
 import { loadClockState } from './clockState'
@@ -21,15 +22,14 @@ async function listMenuItems(context: ActionContext): Promise<Omit<QuickAction, 
         return [{ id: CLOCK_OUT_ID, title: t('common.clockOut'), icon: 'clockOut' }]
     if (state.kind === 'onBreak') {
         return [
-            { id: RESUME_ID, title: t('automation.quickActions.resume'), icon: 'clockIn' },
-            { id: CLOCK_OUT_ID, title: t('automation.quickActions.endShift'), icon: 'clockOut' },
+            { id: RESUME_ID, title: t('common.resume'), icon: 'clockIn' },
+            { id: CLOCK_OUT_ID, title: t('common.endShift'), icon: 'clockOut' },
         ]
     }
 
     const lastUseByActivityId = await context.repository.entries.getLastUseByActivityId()
     const activities = await context.repository.activities.list()
-    return activities
-        .filter((activity) => !activity.archived)
+    return listActiveActivities(activities)
         .sort(
             (first, second) =>
                 (lastUseByActivityId.get(second.id) ?? 0) -

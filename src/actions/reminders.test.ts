@@ -50,14 +50,14 @@ describe('saveReminder', () => {
             fields: { ...LUNCH_FIELDS, weekdays: [] },
         })
 
-        expect(result).toEqual({ kind: 'invalid', error: 'noWeekday' })
+        expect(result).toEqual({ status: 'invalid', error: 'noWeekday' })
     })
 
     it('reports an edit of a deleted reminder', async () => {
         const context = await createTestContext()
 
         expect(await saveReminder(context, { id: 'lunch', fields: LUNCH_FIELDS })).toEqual({
-            kind: 'notFound',
+            status: 'notFound',
         })
     })
 
@@ -139,13 +139,13 @@ describe('deleteReminder', () => {
 })
 
 describe('the limit of 64 pending notifications', () => {
-    const REFUSAL = { kind: 'limitExceeded', requiredCount: 65, maxCount: 64 }
+    const REFUSAL = { status: 'limitExceeded', requiredCount: 65, maxCount: 64 }
 
     it('accepts a reminder that reaches it', async () => {
         const context = await createTestContext({ reminders: buildRemindersWithTriggers(62) })
 
         expect(await saveReminder(context, { id: null, fields: LUNCH_FIELDS })).toEqual({
-            kind: 'saved',
+            status: 'saved',
         })
     })
 
@@ -173,7 +173,7 @@ describe('the limit of 64 pending notifications', () => {
 
         expect(
             await saveReminder(context, { id: 'lunch', fields: { ...LUNCH_FIELDS, hour: 13 } }),
-        ).toEqual({ kind: 'saved' })
+        ).toEqual({ status: 'saved' })
     })
 
     it('reserves one trigger for the one-off reminders', async () => {
@@ -198,7 +198,7 @@ describe('the limit of 64 pending notifications', () => {
         context.services.nowMs += 600_000
 
         expect(await saveReminder(context, { id: null, fields: LUNCH_FIELDS })).toEqual({
-            kind: 'saved',
+            status: 'saved',
         })
     })
 
@@ -212,7 +212,7 @@ describe('the limit of 64 pending notifications', () => {
         const context = await createTestContext({ reminders: buildRemindersWithTriggers(84) })
 
         expect(await setReminderEnabled(context, { id: 'filler-0', enabled: false })).toEqual({
-            kind: 'saved',
+            status: 'saved',
         })
     })
 })

@@ -22,11 +22,11 @@ export interface ReminderListItem {
     hasSchedulingFailed: boolean
 }
 
-export type AlertWriteResult = { kind: 'saved' } | LimitExceeded
+export type AlertWriteResult = { status: 'saved' } | LimitExceeded
 
-export type ReminderWriteResult = AlertWriteResult | { kind: 'notFound' }
+export type ReminderWriteResult = AlertWriteResult | { status: 'notFound' }
 
-type SaveReminderResult = ReminderWriteResult | { kind: 'invalid'; error: ReminderFieldError }
+type SaveReminderResult = ReminderWriteResult | { status: 'invalid'; error: ReminderFieldError }
 
 export async function loadReminders({ repository }: ActionContext): Promise<ReminderListItem[]> {
     const failedIds = await repository.deviceState.get(FAILED_GROUP_IDS_KEY)
@@ -58,7 +58,7 @@ function insertReminder(context: ActionContext, fields: ReminderFields): Promise
         const refusal = checkReminderLimit(context.services, state, reminder)
         if (refusal) return refusal
         await transaction.reminders.insert([reminder])
-        return { kind: 'saved' }
+        return { status: 'saved' }
     })
 }
 
@@ -69,12 +69,12 @@ function updateReminder(
 ): Promise<ReminderWriteResult> {
     return runWithAlertState<ReminderWriteResult>(context, async (transaction, state) => {
         const storedReminder = state.reminders.find((reminder) => reminder.id === id)
-        if (storedReminder === undefined) return { kind: 'notFound' }
+        if (storedReminder === undefined) return { status: 'notFound' }
         const reminder = { ...storedReminder, ...changes }
         const refusal = checkReminderLimit(context.services, state, reminder)
         if (refusal) return refusal
         await transaction.reminders.update(reminder)
-        return { kind: 'saved' }
+        return { status: 'saved' }
     })
 }
 
@@ -84,7 +84,7 @@ export async function saveReminder(
     input: { id: string | null; fields: ReminderFields },
 ): Promise<SaveReminderResult> {
     const error = findReminderFieldError(input.fields)
-    if (error !== null) return { kind: 'invalid', error }
+    if (error !== null) return { status: 'invalid', error }
     const fields = normalizeReminderFields(input.fields)
     return input.id === null
         ? insertReminder(context, fields)
@@ -111,6 +111,6 @@ export function updateClockAlerts(
         const refusal = checkTriggerLimit(context.services, state, { settings })
         if (refusal) return refusal
         await transaction.settings.update(changes)
-        return { kind: 'saved' }
+        return { status: 'saved' }
     })
 }

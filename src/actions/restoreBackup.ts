@@ -1,18 +1,18 @@
 import type { Transaction } from '../db/tables'
 import type { Backup } from '../formats/backup'
 import { writeBackupText } from './backupFile'
-import { LAST_RESTORE } from './backupState'
-import type { ActionContext } from './context'
+import { LAST_RESTORE_KEY } from './backupState'
+import type { ActionContext, ProgressListener } from './context'
 import { syncDevice } from './deviceSync'
 import { dropPendingFixes } from './locationCapture'
 import { runWithNoteDrafts } from './noteDraft'
 
 const ENTRIES_PER_BATCH = 1000
 
-async function keepReplacedData(
+async function storeReplacedData(
     transaction: Transaction,
     restoredAt: number,
-    onProgress: (fraction: number) => void,
+    onProgress: ProgressListener,
 ): Promise<void> {
     await transaction.replacedData.clear()
     await writeBackupText(transaction, {
@@ -25,7 +25,7 @@ async function keepReplacedData(
 async function insertBackup(
     transaction: Transaction,
     { activities, settings, reminders, payRates, dailyTargets, entries }: Backup,
-    onProgress: (fraction: number) => void,
+    onProgress: ProgressListener,
 ): Promise<void> {
     await transaction.activities.insert(activities)
     await transaction.settings.insert(settings)
@@ -47,21 +47,21 @@ async function insertBackup(
 export async function restoreBackup(
     context: ActionContext,
     backup: Backup,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<{ isDeviceSynced: boolean }> {
     const restoredAt = context.services.getNowMs()
     await runWithNoteDrafts(context, async (transaction) => {
         const replacedEntryCount = await transaction.entries.count()
-        const keepShare =
+        const replacedFraction =
             replacedEntryCount / Math.max(1, replacedEntryCount + backup.entries.length)
 
-        await keepReplacedData(transaction, restoredAt, (fraction) =>
-            onProgress?.(fraction * keepShare),
+        await storeReplacedData(transaction, restoredAt, (fraction) =>
+            onProgress?.(fraction * replacedFraction),
         )
-        await transaction.deviceState.set(LAST_RESTORE, { restoredAt, replacedEntryCount })
+        await transaction.deviceState.set(LAST_RESTORE_KEY, { restoredAt, replacedEntryCount })
         await transaction.deleteUserData()
         await insertBackup(transaction, backup, (fraction) =>
-            onProgress?.(keepShare + fraction * (1 - keepShare)),
+            onProgress?.(replacedFraction + fraction * (1 - replacedFraction)),
         )
     })
 

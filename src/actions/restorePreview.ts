@@ -1,7 +1,7 @@
 import type { Queries } from '../db/tables'
 import type { Backup } from '../formats/backup'
 import type * as BackupParser from '../formats/backupParser'
-import type { ActionContext } from './context'
+import type { ActionContext, ProgressListener } from './context'
 import { pickTextFile } from './pickTextFile'
 import { yieldToEventLoop } from './yieldToEventLoop'
 
@@ -66,7 +66,7 @@ async function summarizeStoredData(queries: Queries): Promise<DataSummary> {
 async function buildPreview(
     { repository }: ActionContext,
     text: string,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<RestorePreviewResult> {
     const result = await loadBackupParser().parseBackup(text, (fraction) => {
         onProgress?.(fraction)
@@ -90,7 +90,7 @@ async function buildPreview(
 /** Asks for a file and validates all of it. It writes nothing. */
 export async function previewBackupFile(
     context: ActionContext,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<RestorePreviewResult | { status: 'canceled' }> {
     const file = await pickTextFile(context, { allowsTruncation: true })
     if (file.status === 'canceled') return file
@@ -101,7 +101,7 @@ export async function previewBackupFile(
 /** Previews the data that the last restore replaced. Bringing it back is a restore like any other. */
 export async function previewReplacedData(
     context: ActionContext,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<RestorePreviewResult> {
     return buildPreview(context, await context.repository.replacedData.getText(), onProgress)
 }

@@ -1,7 +1,7 @@
 import { BACKUP_MIME_TYPE, formatBackupFileName } from '../formats/backup'
 import { createBackupFile } from './backupFile'
-import { LAST_BACKUP_AT } from './backupState'
-import type { ActionContext } from './context'
+import { LAST_BACKUP_AT_KEY } from './backupState'
+import type { ActionContext, ProgressListener } from './context'
 import { loadLocalization } from './settings'
 
 export interface CachedBackup {
@@ -12,7 +12,7 @@ export interface CachedBackup {
 /** Separate from `shareBackup`, so that the progress dialog closes before the share sheet opens. */
 export async function writeBackupToCache(
     context: ActionContext,
-    onProgress?: (fraction: number) => void,
+    onProgress?: ProgressListener,
 ): Promise<CachedBackup> {
     const { content, createdAt } = await createBackupFile(context, onProgress)
     const uri = await context.services.files.writeCacheFile(
@@ -34,6 +34,6 @@ export async function shareBackup(
         dialogTitle: t('backup.shareTitle'),
     })
     await context.repository.runTransaction((transaction) =>
-        transaction.deviceState.set(LAST_BACKUP_AT, createdAt),
+        transaction.deviceState.set(LAST_BACKUP_AT_KEY, createdAt),
     )
 }

@@ -1,4 +1,4 @@
-import { createActivityNameLookup } from '../domain/activityNames'
+import { createActivityNameLookup } from '../domain/activity'
 import { splitAtBoundaries } from '../domain/allocation'
 import { getPeriodRange } from '../domain/period'
 import { formatNoteLine } from '../formats/sharedNotes'
@@ -51,7 +51,7 @@ export async function sharePeriodNotes(
             uri: await services.files.writeCacheFile(fileName, text),
             mimeType: 'text/plain',
             uti: 'public.plain-text',
-            dialogTitle: t('pay.shareNotes'),
+            dialogTitle: t('reports.shareNotes'),
         })
     }
     return { status: 'shared' }

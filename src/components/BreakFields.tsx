@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { useLocalization } from '../context/localization'
-import type { BreakInput, GapError } from '../domain/entrySplit'
+import type { GapError } from '../domain/entrySplit'
+import type { BreakInput } from '../domain/entrySplitDefaults'
 import { inferDate, type WallTimeInput } from '../domain/wallTimeInput'
 import { FieldRow } from './FieldRow'
 import { Notice } from './Notice'

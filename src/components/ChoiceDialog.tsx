@@ -10,8 +10,7 @@ import { ListRow } from './ListRow'
 export interface Choice<Value> {
     value: Value
     label: string
-    description?: string
-    /** An activity's colour. */
+    /** An activity's color. */
     color?: string
 }
 
@@ -50,7 +49,6 @@ export function ChoiceDialog<Value>({
                         <ListRow
                             key={choice.label}
                             title={choice.label}
-                            description={choice.description}
                             toggle={{ role: 'radio', isChecked }}
                             leading={
                                 <Icon

@@ -18,7 +18,6 @@ interface DateTimeFieldsProps {
     onChange: (value: WallTimeInput) => void
     /** A message turns both fields red and is shown below them; `true` only turns them red. */
     error?: string | boolean | null
-    minDate?: LocalDate
     maxDate?: LocalDate
 }
 
@@ -29,7 +28,6 @@ export function DateTimeFields({
     value,
     onChange,
     error,
-    minDate,
     maxDate,
 }: Readonly<DateTimeFieldsProps>): ReactNode {
     const { formatter } = useLocalization()
@@ -48,7 +46,6 @@ export function DateTimeFields({
                     dateStyle="date"
                     value={value.date}
                     error={hasError}
-                    minDate={minDate}
                     maxDate={maxDate}
                     onChange={(date) => {
                         onChange({ ...value, date })

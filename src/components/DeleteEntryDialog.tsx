@@ -43,7 +43,7 @@ export function DeleteEntryDialog({
             title={t('entryForm.delete.title')}
             message={t('entryForm.delete.message', {
                 activity: activity?.name ?? '',
-                times: describeEntryTimes(entry, localization),
+                times: describeEntryTimes(localization, entry),
             })}
             confirmLabel={t('common.delete')}
             onConfirm={() => void confirmDeletion()}

@@ -13,7 +13,7 @@ export interface EmptyStateProps {
     action?: { label: string; onPress: () => void }
 }
 
-/** Centres itself in the space that its parent has left. */
+/** Centers itself in the space that its parent has left. */
 export function EmptyState({ icon, title, message, action }: Readonly<EmptyStateProps>): ReactNode {
     const { colors } = useAppTheme()
     return (

@@ -8,9 +8,10 @@ import { getLastDate } from '../domain/entryDay'
 import { addDays, getLocalDate } from '../domain/localDate'
 import type { LocalDate, TimeEntry } from '../domain/types'
 import type { Localization } from '../i18n/localization'
-import { useAppStore } from '../store/appStore'
+import { useActivity } from '../store/useActivity'
 import { useAppTheme } from '../theme/theme'
 import { RADIUS, SPACING, TABULAR_DIGITS } from '../theme/tokens'
+import { Badge, type BadgeProps } from './Badge'
 import type { IconName } from './iconName'
 
 export interface EntryRowProps extends Pick<
@@ -26,15 +27,10 @@ export interface EntryRowProps extends Pick<
     onPress: () => void
 }
 
-interface Badge {
-    label: string
-    isWarning: boolean
-}
-
 /** Null for an entry that lies within `date`. */
 function describeOtherDay(
-    { entry, date, nowMs }: EntryRowProps,
     { t, formatter }: Localization,
+    { entry, date, nowMs }: EntryRowProps,
 ): string | null {
     const startDate = getLocalDate(entry.startAt)
     if (startDate < date) {
@@ -48,32 +44,13 @@ function describeOtherDay(
         : t('entries.row.endsOn', { date: formatter.formatDate(endDate, 'monthDay') })
 }
 
-function listBadges(props: EntryRowProps, localization: Localization): Badge[] {
-    const badges: Badge[] = []
-    const otherDay = describeOtherDay(props, localization)
+function listBadges(props: EntryRowProps, localization: Localization): BadgeProps[] {
+    const badges: BadgeProps[] = []
+    const otherDay = describeOtherDay(localization, props)
     if (otherDay !== null) badges.push({ label: otherDay, isWarning: false })
     if (props.isOverlapping)
         badges.push({ label: localization.t('entries.row.overlaps'), isWarning: true })
     return badges
-}
-
-function BadgeLabel({ label, isWarning }: Readonly<Badge>): ReactNode {
-    const { colors } = useAppTheme()
-    return (
-        <View
-            style={[
-                styles.badge,
-                { backgroundColor: isWarning ? colors.errorContainer : colors.secondaryContainer },
-            ]}
-        >
-            <Text
-                variant="labelSmall"
-                style={{ color: isWarning ? colors.onErrorContainer : colors.onSecondaryContainer }}
-            >
-                {label}
-            </Text>
-        </View>
-    )
 }
 
 function listIcons(entry: TimeEntry, { t }: Localization): { name: IconName; label: string }[] {
@@ -95,9 +72,7 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
     const localization = useLocalization()
     const { t, formatter } = localization
     const { colors } = useAppTheme()
-    const activity = useAppStore((state) =>
-        state.activities.find(({ id }) => id === entry.activityId),
-    )
+    const activity = useActivity(entry.activityId)
 
     const times = t('entries.row.times', {
         start: formatter.formatTime(entry.startAt),
@@ -150,7 +125,7 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
                             ))}
                         </View>
                         {badges.map((badge) => (
-                            <BadgeLabel key={badge.label} {...badge} />
+                            <Badge key={badge.label} isCompact {...badge} />
                         ))}
                     </View>
                     {note !== null && (
@@ -189,11 +164,5 @@ const styles = StyleSheet.create({
         columnGap: SPACING.xs,
     },
     detail: { ...TABULAR_DIGITS, flexShrink: 1 },
-    badge: {
-        marginVertical: 1,
-        paddingHorizontal: 6,
-        paddingVertical: 1,
-        borderRadius: RADIUS.full,
-    },
     icons: { flexDirection: 'row', gap: SPACING.xs },
 })

@@ -11,7 +11,7 @@ interface FigureProps {
     style?: StyleProp<ViewStyle>
 }
 
-/** A labelled number in the row of a summary card. */
+/** A labeled number in the row of a summary card. */
 export function Figure({ label, value, color, style }: Readonly<FigureProps>): ReactNode {
     const { colors } = useAppTheme()
     return (

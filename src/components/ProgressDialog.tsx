@@ -6,19 +6,14 @@ import { Dialog } from './Dialog'
 
 interface ProgressDialogProps {
     title: string
-    message?: string
     /** From 0 to 1. Without it the bar is indeterminate. */
     progress?: number | null
 }
 
 /** Blocks the screen during long work. */
-export function ProgressDialog({
-    title,
-    message,
-    progress,
-}: Readonly<ProgressDialogProps>): ReactNode {
+export function ProgressDialog({ title, progress }: Readonly<ProgressDialogProps>): ReactNode {
     return (
-        <Dialog title={title} message={message}>
+        <Dialog title={title}>
             <View style={styles.bar}>
                 <ProgressBar
                     aria-label={title}

@@ -31,7 +31,7 @@ export function LoadingState(): ReactNode {
     )
 }
 
-export function ErrorState({ onRetry }: Readonly<{ onRetry: () => void }>): ReactNode {
+function ErrorState({ onRetry }: Readonly<{ onRetry: () => void }>): ReactNode {
     const { t } = useLocalization()
     return (
         <EmptyState

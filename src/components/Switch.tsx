@@ -7,7 +7,7 @@ import { MIN_TOUCH_SIZE, RADIUS } from '../theme/tokens'
 const THUMB_TRAVEL = 20
 const THUMB_TIMING = { duration: 150 }
 
-/** The Material 3 switch as a picture. Paper's own has the older shape. */
+/** The Material 3 switch, without touch handling. Paper's own has the older shape. */
 export function SwitchTrack({ isOn }: Readonly<{ isOn: boolean }>): ReactNode {
     const { colors } = useAppTheme()
     const thumbStyle = useAnimatedStyle(() => ({

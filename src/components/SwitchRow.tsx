@@ -2,10 +2,7 @@ import type { ReactNode } from 'react'
 import { ListRow, type ListRowProps } from './ListRow'
 import { SwitchTrack } from './Switch'
 
-interface SwitchRowProps extends Pick<
-    ListRowProps,
-    'title' | 'description' | 'icon' | 'leading' | 'hasError' | 'isDisabled'
-> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'description' | 'icon' | 'leading'> {
     isOn: boolean
     onChange: (isOn: boolean) => void
 }

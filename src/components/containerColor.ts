@@ -1,7 +1,7 @@
 import { createContext, use } from 'react'
 import { useAppTheme } from '../theme/theme'
 
-/** The colour of the card or dialog around a field, whose label has to mask the outline with it. */
+/** The color of the card or dialog around a field, whose label has to mask the outline with it. */
 export const ContainerColorContext = createContext<string | null>(null)
 
 export function useContainerColor(): string {

@@ -1,15 +1,20 @@
 import { buildActivity } from '../../test/builders'
-import { ACTIVITY_COLORS, getDefaultActivity, pickUnusedColor } from './activity'
+import {
+    ACTIVITY_COLORS,
+    createActivityNameLookup,
+    getDefaultActivity,
+    pickLeastUsedColor,
+} from './activity'
 
-describe('pickUnusedColor', () => {
-    it('picks the first colour that no activity has', () => {
-        expect(pickUnusedColor([{ color: '#219183' }, { color: '#C46F14' }])).toBe('#5B7BE0')
+describe('pickLeastUsedColor', () => {
+    it('picks the first color that no activity has', () => {
+        expect(pickLeastUsedColor([{ color: '#219183' }, { color: '#C46F14' }])).toBe('#5B7BE0')
     })
 
-    it('picks the least used colour when all are taken', () => {
+    it('picks the least used color when all are taken', () => {
         const activities = [...ACTIVITY_COLORS, '#219183', '#5B7BE0'].map((color) => ({ color }))
 
-        expect(pickUnusedColor(activities)).toBe('#C46F14')
+        expect(pickLeastUsedColor(activities)).toBe('#C46F14')
     })
 })
 
@@ -31,5 +36,17 @@ describe('getDefaultActivity', () => {
 
     it('is null when all are archived', () => {
         expect(getDefaultActivity([archived], 'archived')).toBeNull()
+    })
+})
+
+describe('createActivityNameLookup', () => {
+    const getActivityName = createActivityNameLookup([buildActivity({ id: 'a', name: 'Studio' })])
+
+    it('finds the name of an activity', () => {
+        expect(getActivityName('a')).toBe('Studio')
+    })
+
+    it('throws for an unknown activity', () => {
+        expect(() => getActivityName('b')).toThrow('No activity has activityId b')
     })
 })

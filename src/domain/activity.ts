@@ -18,12 +18,13 @@ export const ACTIVITY_COLORS = [
     '#E0457B',
 ] as const
 
-/** The first colour that the fewest of `activities` use. */
-export function pickUnusedColor(activities: readonly Pick<Activity, 'color'>[]): string {
+/** The first color that the fewest of `activities` use. */
+export function pickLeastUsedColor(activities: readonly Pick<Activity, 'color'>[]): string {
     const countUses = (color: string): number =>
         activities.filter((activity) => activity.color === color).length
     return ACTIVITY_COLORS.reduce(
-        (rarestColor, color) => (countUses(color) < countUses(rarestColor) ? color : rarestColor),
+        (leastUsedColor, color) =>
+            countUses(color) < countUses(leastUsedColor) ? color : leastUsedColor,
         ACTIVITY_COLORS[0],
     )
 }
@@ -35,12 +36,16 @@ export function createActivity(
     return { ...fields, archived: false, isIncludedInTarget: true, createdAt: nowMs }
 }
 
+export function listActiveActivities(activities: readonly Activity[]): Activity[] {
+    return activities.filter((activity) => !activity.archived)
+}
+
 /** The last used activity, else the first active one. Null when all are archived. */
 export function getDefaultActivity(
     activities: readonly Activity[],
     lastActivityId: string | null,
 ): Activity | null {
-    const activeActivities = activities.filter((activity) => !activity.archived)
+    const activeActivities = listActiveActivities(activities)
     return (
         activeActivities.find((activity) => activity.id === lastActivityId) ??
         activeActivities[0] ??
@@ -69,4 +74,24 @@ export function validateActivityName(
     )
     if (!duplicate) return null
     return duplicate.archived ? 'duplicateOfArchived' : 'duplicate'
+}
+
+/** An archived activity is offered only to the entry that already has it. */
+export function listSelectableActivities(
+    activities: readonly Activity[],
+    currentActivityId: string,
+): Activity[] {
+    return activities.filter(({ id, archived }) => !archived || id === currentActivityId)
+}
+
+/** The returned function throws for an id that is not in `activities`. */
+export function createActivityNameLookup(
+    activities: readonly Activity[],
+): (activityId: string) => string {
+    const nameById = new Map(activities.map(({ id, name }) => [id, name]))
+    return (activityId) => {
+        const name = nameById.get(activityId)
+        if (name === undefined) throw new RangeError(`No activity has activityId ${activityId}`)
+        return name
+    }
 }

@@ -54,7 +54,7 @@ export function splitAtBoundaries(
     return shares
 }
 
-/** Rounds `exactValues` to integers that add up to `total`. Equal remainders favour the lower index. */
+/** Rounds `exactValues` to integers that add up to `total`. Equal remainders favor the lower index. */
 export function allocateByLargestRemainder(
     exactValues: readonly number[],
     total: number,

@@ -66,3 +66,7 @@ export function parseDurationMinutes(text: string): number | null {
     const minutes = MINUTES.exec(compactText)
     return minutes ? Number(minutes[1]) : null
 }
+
+export function floorToMinute(instantMs: number): number {
+    return Math.floor(instantMs / MINUTE_MS) * MINUTE_MS
+}

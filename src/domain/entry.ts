@@ -1,8 +1,6 @@
 import { HOUR_MS } from './duration'
-import type { EntrySpan, TimeEntry } from './types'
+import type { EntrySpan, EntryTimes, TimeEntry } from './types'
 import { getUtcOffsetMin } from './wallTime'
-
-type EntryTimes = Pick<TimeEntry, 'startAt' | 'endAt'>
 
 export const MAX_BREAK_MS = 8 * HOUR_MS
 

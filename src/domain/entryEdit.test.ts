@@ -1,6 +1,7 @@
 import { buildActivity, buildEntry, WORK_ID } from '../../test/builders'
 import { parseTime } from '../../test/time'
-import { getEntryChanges, listSelectableActivities } from './entryEdit'
+import { listSelectableActivities } from './activity'
+import { getEntryChanges } from './entryEdit'
 import { createWallTimeInput } from './wallTimeInput'
 
 function buildStoredEntry() {

@@ -1,9 +1,9 @@
-import { MINUTE_MS } from './duration'
+import { floorToMinute, MINUTE_MS } from './duration'
 import { NO_CLOCK_OUT_STAMP, normalizeNote } from './entry'
-import type { EntryTimes, TimeProposal } from './entryValidation'
+import type { TimeProposal } from './entryValidation'
 import { getOffsetForNewStart } from './recordedTime'
-import type { Activity, TimeEntry } from './types'
-import { floorToMinute, getInputInstant, type WallTimeInput } from './wallTimeInput'
+import type { EntryTimes, TimeEntry } from './types'
+import { getInputInstant, type WallTimeInput } from './wallTimeInput'
 
 /** The fields of the edit form that the user has touched. The others follow the stored entry. */
 export interface EntryDraft {
@@ -22,14 +22,6 @@ export interface TimeChanges {
 /** Only the values that differ from the stored entry. */
 export type EntryChanges = TimeChanges &
     Partial<Pick<TimeEntry, 'activityId' | 'note' | 'isNotePrivate'>>
-
-/** An archived activity is offered only to the entry that already has it. */
-export function listSelectableActivities(
-    activities: readonly Activity[],
-    currentActivityId: string,
-): Activity[] {
-    return activities.filter(({ id, archived }) => !archived || id === currentActivityId)
-}
 
 /** A field that shows the minute of `storedMs` stands for that exact instant. */
 function resolveEditedInstant(input: WallTimeInput, storedMs: number | null): number | null {

@@ -1,7 +1,7 @@
 import { getBreakMs, getEffectiveEndAt } from './entry'
 import type { TimeEntry } from './types'
 
-/** How the entries of a list relate to their neighbours. */
+/** How the entries of a list relate to their neighbors. */
 export interface EntryRelations {
     /** The break before each entry that resumes from one. */
     breakMsByEntryId: Map<string, number>

@@ -1,9 +1,7 @@
-import { DAY_MS, MINUTE_MS } from './duration'
+import { MINUTE_MS } from './duration'
 import { getEffectiveEndAt } from './entry'
-import type { TimeEntry, TimeRange } from './types'
-
-/** A null `endAt` stands for the open entry. */
-export type EntryTimes = Pick<TimeEntry, 'startAt' | 'endAt'>
+import { MAX_MANUAL_DURATION_MS } from './limits'
+import type { EntryTimes, TimeEntry, TimeRange } from './types'
 
 export type StoredTimes = Pick<TimeEntry, 'id' | 'startAt' | 'endAt'>
 
@@ -11,7 +9,7 @@ export interface TimeProposal<EndAt extends number | null = number | null> {
     startAt: number
     endAt: EndAt
     source: TimeEntry['source']
-    /** The stored entry that these times replace. It is no neighbour, and a time equal to its own is not snapped. */
+    /** The stored entry that these times replace. It is no neighbor, and a time equal to its own is not snapped. */
     editedEntry?: StoredTimes
 }
 
@@ -25,8 +23,6 @@ export type EntryTimeError =
 export type TimeValidation<EndAt = number | null> =
     | { status: 'valid'; startAt: number; endAt: EndAt | number }
     | { status: 'invalid'; error: EntryTimeError }
-
-const MAX_MANUAL_DURATION_MS = DAY_MS
 
 /** The error that needs no other entry to detect, if any. */
 export function findRangeError(proposal: TimeProposal, nowMs: number): EntryTimeError | null {

@@ -1,10 +1,10 @@
 import { getItem } from './array'
-import { DAY_MS, MINUTE_MS } from './duration'
+import { floorToMinute, MINUTE_MS } from './duration'
 import { findOverlappingEntry, findRangeError } from './entryValidation'
+import { MAX_MANUAL_DURATION_MS } from './limits'
 import { getDayStartMs, getLocalDate } from './localDate'
 import { foldCase } from './text'
 import type { TimeRange } from './types'
-import { floorToMinute } from './wallTimeInput'
 
 export interface ImportRow extends TimeRange {
     /** The parts of a row with a break share their line, and are imported or skipped together. */
@@ -120,7 +120,7 @@ export function planImport(
     for (const parts of groups) {
         const row = { ...getItem(parts, 0), endAt: getItem(parts, parts.length - 1).endAt }
         // A mistyped year must not make every stored entry a neighbor of the rows that follow.
-        const isTooLong = parts.some((part) => part.endAt - part.startAt > DAY_MS)
+        const isTooLong = parts.some((part) => part.endAt - part.startAt > MAX_MANUAL_DURATION_MS)
         const scanEndAt = isTooLong ? row.startAt + MINUTE_MS : row.endAt
         while ((storedRanges[storedIndex]?.startAt ?? Infinity) < scanEndAt) {
             neighbors.push(getItem(storedRanges, storedIndex))

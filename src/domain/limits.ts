@@ -1,4 +1,13 @@
+import { DAY_MS } from './duration'
+
 export const MAX_ACTIVITY_NAME_LENGTH = 40
 export const MAX_NOTE_LENGTH = 2000
 export const MAX_REMINDER_LABEL_LENGTH = 40
 export const MAX_EXPORT_NAME_LENGTH = 80
+
+export const MAX_TARGET_MINUTES = 24 * 60
+export const MAX_OVERTIME_THRESHOLD_MINUTES = 7 * 24 * 60
+export const MIN_OVERTIME_MULTIPLIER_PERCENT = 100
+export const MAX_OVERTIME_MULTIPLIER_PERCENT = 1000
+
+export const MAX_MANUAL_DURATION_MS = DAY_MS

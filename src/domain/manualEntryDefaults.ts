@@ -1,12 +1,11 @@
-import { DAY_MS, formatDuration, HOUR_MS, MINUTE_MS } from './duration'
+import { DAY_MS, floorToMinute, formatDuration, HOUR_MS, MINUTE_MS } from './duration'
 import { getDurationMs, getEffectiveEndAt } from './entry'
-import { suggestBreak } from './entrySplit'
-import type { EntryTimes } from './entryValidation'
+import { suggestBreak } from './entrySplitDefaults'
 import { addDays, getDateRange, getLocalDate } from './localDate'
 import { resolveManualRange, type ManualEntryForm } from './manualEntry'
-import type { LocalDate, TimeEntry, TimeRange } from './types'
+import type { EntryTimes, LocalDate, TimeEntry, TimeRange } from './types'
 import { getTimeOfDay, resolveWallTime } from './wallTime'
-import { createWallTimeInput, floorToMinute, type TimeInput } from './wallTimeInput'
+import { createWallTimeInput, type TimeInput } from './wallTimeInput'
 
 const WORKDAY_START = { hour: 9, minute: 0 }
 const WORKDAY_MS = 8 * HOUR_MS

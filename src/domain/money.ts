@@ -58,3 +58,9 @@ export function rescaleMinorUnits(minorUnits: number, fromCode: string, toCode: 
     )
     return minorUnits > 0 ? Math.max(1, rescaledUnits) : 0
 }
+
+/** Whether `rescaleMinorUnits` loses digits of `minorUnits`. */
+export function isRoundedByRescale(minorUnits: number, fromCode: string, toCode: string): boolean {
+    const droppedDecimals = Math.max(0, getCurrencyDecimals(fromCode) - getCurrencyDecimals(toCode))
+    return minorUnits % 10 ** droppedDecimals !== 0
+}

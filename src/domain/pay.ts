@@ -38,7 +38,7 @@ interface RateGroup extends PaidTime {
     entryTimes: (PaidTime & { entry: EntrySpan })[]
 }
 
-interface Job {
+interface ActivityPayState {
     rateGroups: RateGroup[]
     workedMsByWeekIndex: number[]
 }
@@ -65,31 +65,36 @@ function listWeekBoundaries(period: Period, weekStart: WeekStart): number[] {
     return [...boundaries, endAt]
 }
 
-function createJobs(rates: readonly PayRate[]): Map<string, Job> {
-    const jobByActivityId = new Map<string, Job>()
+function createPayStates(rates: readonly PayRate[]): Map<string, ActivityPayState> {
+    const stateByActivityId = new Map<string, ActivityPayState>()
     for (const rate of rates) {
-        const job = jobByActivityId.get(rate.activityId) ?? {
+        const state = stateByActivityId.get(rate.activityId) ?? {
             rateGroups: [],
             workedMsByWeekIndex: [],
         }
         const startAt = getDayStartMs(rate.effectiveDate)
-        job.rateGroups.push({ rate, startAt, durationMs: 0, overtimeMs: 0, entryTimes: [] })
-        jobByActivityId.set(rate.activityId, job)
+        state.rateGroups.push({ rate, startAt, durationMs: 0, overtimeMs: 0, entryTimes: [] })
+        stateByActivityId.set(rate.activityId, state)
     }
-    return jobByActivityId
+    return stateByActivityId
 }
 
-function addEntry(job: Job, entry: EntrySpan, boundaries: number[], input: PayInput): void {
+function addEntry(
+    state: ActivityPayState,
+    entry: EntrySpan,
+    boundaries: number[],
+    input: PayInput,
+): void {
     // Instants are compared because finding each entry's local date would double the cost.
-    const group = job.rateGroups.findLast(({ startAt }) => startAt <= entry.startAt)
+    const group = state.rateGroups.findLast(({ startAt }) => startAt <= entry.startAt)
     const thresholdMs = (group?.rate.overtimeThresholdMinutes ?? Infinity) * MINUTE_MS
     const entryTime = { entry, durationMs: 0, overtimeMs: 0 }
     let isInPeriod = false
 
     for (const share of splitAtBoundaries(entry, boundaries, input.roundingMin, input.nowMs)) {
         const weekIndex = Math.max(0, share.index - 1)
-        const workedMs = (job.workedMsByWeekIndex[weekIndex] ?? 0) + share.durationMs
-        job.workedMsByWeekIndex[weekIndex] = workedMs
+        const workedMs = (state.workedMsByWeekIndex[weekIndex] ?? 0) + share.durationMs
+        state.workedMsByWeekIndex[weekIndex] = workedMs
         if (share.index === 0) continue
 
         isInPeriod = true
@@ -109,13 +114,13 @@ function groupByRate(input: PayInput): RateGroup[] {
     if (input.rates.length === 0) return []
 
     const boundaries = listWeekBoundaries(input.period, input.weekStart)
-    const jobByActivityId = createJobs(input.rates)
+    const stateByActivityId = createPayStates(input.rates)
     for (const entry of input.entries) {
-        const job = jobByActivityId.get(entry.activityId)
-        if (job !== undefined) addEntry(job, entry, boundaries, input)
+        const state = stateByActivityId.get(entry.activityId)
+        if (state !== undefined) addEntry(state, entry, boundaries, input)
     }
-    return [...jobByActivityId.values()]
-        .flatMap((job) => job.rateGroups)
+    return [...stateByActivityId.values()]
+        .flatMap((state) => state.rateGroups)
         .filter((group) => group.entryTimes.length > 0)
 }
 

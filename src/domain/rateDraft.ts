@@ -1,4 +1,9 @@
 import { parseDurationMinutes } from './duration'
+import {
+    MAX_OVERTIME_MULTIPLIER_PERCENT,
+    MAX_OVERTIME_THRESHOLD_MINUTES,
+    MIN_OVERTIME_MULTIPLIER_PERCENT,
+} from './limits'
 import { formatFixedPoint, getCurrencyDecimals, parseFixedPoint, parseMoney } from './money'
 import type { LocalDate, PayRate } from './types'
 
@@ -17,9 +22,6 @@ type RateTerms = Omit<PayRate, 'activityId'>
 export type ParsedRateDraft =
     { status: 'valid'; terms: RateTerms } | { status: 'invalid'; invalidFields: RateField[] }
 
-const MAX_THRESHOLD_MINUTES = 7 * 24 * 60
-const MIN_MULTIPLIER_PERCENT = 100
-const MAX_MULTIPLIER_PERCENT = 1000
 const DEFAULT_THRESHOLD_MINUTES = 40 * 60
 const DEFAULT_MULTIPLIER_PERCENT = 150
 
@@ -58,12 +60,12 @@ export function parseRateDraft(draft: RateDraft, currencyCode: string): ParsedRa
     const thresholdMinutes = keepInRange(
         parseDurationMinutes(draft.thresholdText),
         1,
-        MAX_THRESHOLD_MINUTES,
+        MAX_OVERTIME_THRESHOLD_MINUTES,
     )
     const multiplierPercent = keepInRange(
         parseFixedPoint(draft.multiplierText, 2),
-        MIN_MULTIPLIER_PERCENT,
-        MAX_MULTIPLIER_PERCENT,
+        MIN_OVERTIME_MULTIPLIER_PERCENT,
+        MAX_OVERTIME_MULTIPLIER_PERCENT,
     )
 
     const invalidFields: RateField[] = []

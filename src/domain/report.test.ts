@@ -12,7 +12,7 @@ const FAR_FUTURE_MS = Date.UTC(2030, 0, 1)
 const APRIL = getPeriod('monthly', '2026-04-01', SETTINGS)
 const MAY = getPeriod('monthly', '2026-05-01', SETTINGS)
 
-function getDay(date) {
+function buildDayPeriod(date) {
     return { kind: 'custom', startDate: date, endDate: date }
 }
 
@@ -145,14 +145,14 @@ describe('daylight saving', () => {
         setTimeZone('Europe/Berlin')
         const entry = buildEntry({ start: '2025-10-26 23:10', end: '2025-10-26 23:50' })
 
-        expect(buildReportFor(getDay('2025-10-26'), [entry]).totalMinutes).toBe(40)
+        expect(buildReportFor(buildDayPeriod('2025-10-26'), [entry]).totalMinutes).toBe(40)
     })
 
     it('splits at 01:00 in Santiago, where midnight is skipped', () => {
         setTimeZone('America/Santiago')
         const entry = buildEntry({ start: '2026-09-05 23:00', end: '2026-09-06 03:00' })
 
-        expect(buildReportFor(getDay('2026-09-06'), [entry]).totalMinutes).toBe(120)
+        expect(buildReportFor(buildDayPeriod('2026-09-06'), [entry]).totalMinutes).toBe(120)
     })
 })
 
@@ -205,7 +205,7 @@ describe.each(['America/New_York', 'Europe/Berlin', 'America/Santiago', 'Austral
         function listPeriodsOf2026(kind) {
             if (kind === 'daily')
                 return Array.from({ length: 365 }, (_, index) =>
-                    getDay(addDays('2026-01-01', index)),
+                    buildDayPeriod(addDays('2026-01-01', index)),
                 )
             const periods = [getPeriod(kind, '2026-01-01', SETTINGS)]
             while (periods.at(-1).endDate < '2026-12-31')

@@ -19,7 +19,7 @@ export function getExcludedActivityIds(activities: readonly Activity[]): Set<str
 }
 
 /** Whether an entry that starts at `instantMs` would belong to `shift`. */
-export function isShiftOngoing({ lastEntry }: Shift, instantMs: number): boolean {
+function isShiftOngoing({ lastEntry }: Shift, instantMs: number): boolean {
     return (
         lastEntry.endAt === null ||
         instantMs <= lastEntry.endAt ||

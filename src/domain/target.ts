@@ -1,11 +1,11 @@
 import { MINUTE_MS, parseDurationMinutes } from './duration'
 import { findInEffect } from './effectiveDate'
+import { MAX_TARGET_MINUTES } from './limits'
 import { getLocalDate } from './localDate'
 import { appendShifts, findShiftInProgress, getExcludedActivityIds, type Shift } from './shift'
 import type { Activity, DailyTarget, EntrySpan, LocalDate } from './types'
 
 export const DEFAULT_TARGET_MINUTES = 8 * 60
-const MAX_TARGET_MINUTES = 24 * 60
 
 /** Null unless `text` is a duration from one minute to 24 hours. */
 export function parseTargetMinutes(text: string): number | null {

@@ -15,3 +15,9 @@ export function foldForSearch(text: string): string {
             .replaceAll('Đ', 'D')
     )
 }
+
+/** Never ends in the first half of a surrogate pair. */
+export function shortenText(text: string, maxLength: number): string {
+    if (text.length <= maxLength) return text
+    return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`
+}

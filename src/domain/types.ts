@@ -55,11 +55,17 @@ export interface TimeEntry {
     updatedAt: number
 }
 
+/** A null `endAt` stands for the open entry. */
+export type EntryTimes = Pick<TimeEntry, 'startAt' | 'endAt'>
+
 /** The columns that totals need. They are read from a covering index. */
 export type EntrySpan = Pick<TimeEntry, 'activityId' | 'startAt' | 'endAt' | 'endReason'>
 
-export type ReminderKind = 'clockIn' | 'clockOut'
-export type ReminderDelivery = 'alarm' | 'notification'
+export const REMINDER_KINDS = ['clockIn', 'clockOut'] as const
+export type ReminderKind = (typeof REMINDER_KINDS)[number]
+
+export const REMINDER_DELIVERIES = ['notification', 'alarm'] as const
+export type ReminderDelivery = (typeof REMINDER_DELIVERIES)[number]
 
 export interface Reminder {
     id: string

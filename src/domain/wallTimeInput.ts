@@ -1,4 +1,3 @@
-import { MINUTE_MS } from './duration'
 import { addDays, getLocalDate } from './localDate'
 import type { LocalDate, TimeOfDay } from './types'
 import { getTimeOfDay, resolveWallTime } from './wallTime'
@@ -16,10 +15,6 @@ export interface TimeInput {
 
 export interface WallTimeInput extends TimeInput {
     date: LocalDate
-}
-
-export function floorToMinute(instantMs: number): number {
-    return Math.floor(instantMs / MINUTE_MS) * MINUTE_MS
 }
 
 export function createWallTimeInput(instantMs: number): WallTimeInput {

@@ -7,19 +7,19 @@ beforeAll(async () => {
     sampleText = await createBackupText()
 })
 
-function parse(text) {
+function parseText(text) {
     return parseBackup(text, () => Promise.resolve())
 }
 
 function parseEdited(editFile) {
     const file = JSON.parse(sampleText)
     editFile(file)
-    return parse(JSON.stringify(file))
+    return parseText(JSON.stringify(file))
 }
 
 describe('a valid file', () => {
     it('may hold overlapping, zero-length, 71-hour and open entries', async () => {
-        const { backup } = await parse(sampleText)
+        const { backup } = await parseText(sampleText)
 
         const hours = backup.entries.map(
             ({ startAt, endAt }) => endAt && (endAt - startAt) / 3_600_000,
@@ -30,7 +30,7 @@ describe('a valid file', () => {
     it('may be reformatted with CRLF line ends', async () => {
         const text = JSON.stringify(JSON.parse(sampleText), null, 4).replaceAll('\n', '\r\n')
 
-        expect(await parse(text)).toEqual(await parse(sampleText))
+        expect(await parseText(text)).toEqual(await parseText(sampleText))
     })
 
     it('counts a note of 2,000 emoji as 2,000 characters', async () => {
@@ -58,21 +58,21 @@ describe('an unreadable file', () => {
         ['null', 'foreign'],
         ['{"format": "hourmark-backup", "version": 2}', 'newer'],
     ])('%j is refused as %s', async (text, cause) => {
-        expect(await parse(text)).toEqual({ status: 'invalid', error: { cause } })
+        expect(await parseText(text)).toEqual({ status: 'invalid', error: { cause } })
     })
 
     it('is refused as truncated wherever it is cut', async () => {
         const causes = new Set()
 
         for (let length = 1; length < sampleText.trimEnd().length; length++) {
-            causes.add((await parse(sampleText.slice(0, length))).error.cause)
+            causes.add((await parseText(sampleText.slice(0, length))).error.cause)
         }
 
         expect([...causes]).toEqual(['truncated'])
     })
 
     it('is refused as malformed if its middle is damaged', async () => {
-        const result = await parse(sampleText.replace('"startAt":', '"startAt"'))
+        const result = await parseText(sampleText.replace('"startAt":', '"startAt"'))
 
         expect(result.error).toEqual({ cause: 'malformed' })
     })

@@ -116,31 +116,32 @@ function findInconsistency(backup: Backup): BackupError | null {
     return null
 }
 
-function refuse(error: BackupError): ParseBackupResult {
+function createInvalidResult(error: BackupError): ParseBackupResult {
     return { status: 'invalid', error }
 }
 
-/** Validates all of `text`. Awaits `onProgress`, with a fraction of 1, between batches of entries. */
+/** Validates all of `text`. Awaits `onProgress` (0 to 1) between batches of entries. */
 export async function parseBackup(
     text: string,
     onProgress: (fraction: number) => Promise<void>,
 ): Promise<ParseBackupResult> {
     const json = parseJson(text)
-    if (json === undefined) return refuse(diagnoseSyntaxError(text))
+    if (json === undefined) return createInvalidResult(diagnoseSyntaxError(text))
 
     const envelope = envelopeSchema.safeParse(json)
-    if (!envelope.success) return refuse({ cause: 'foreign' })
+    if (!envelope.success) return createInvalidResult({ cause: 'foreign' })
     const { version } = envelope.data
-    if (typeof version === 'number' && version > BACKUP_VERSION) return refuse({ cause: 'newer' })
+    if (typeof version === 'number' && version > BACKUP_VERSION)
+        return createInvalidResult({ cause: 'newer' })
     if (version !== BACKUP_VERSION) {
-        return refuse({
+        return createInvalidResult({
             cause: 'invalidValue',
             path: { section: 'version', itemNumber: null, field: null },
         })
     }
 
     const header = headerSchema.safeParse(json)
-    if (!header.success) return refuse(describeIssue(header.error))
+    if (!header.success) return createInvalidResult(describeIssue(header.error))
 
     const entries: TimeEntry[] = []
     for (const [index, value] of header.data.entries.entries()) {
@@ -148,11 +149,12 @@ export async function parseBackup(
             await onProgress(index / header.data.entries.length)
         }
         const entry = entrySchema.safeParse(value)
-        if (!entry.success) return refuse(describeIssue(entry.error, ['entries', index]))
+        if (!entry.success)
+            return createInvalidResult(describeIssue(entry.error, ['entries', index]))
         entries.push(entry.data)
     }
 
     const backup = { ...header.data, entries }
     const inconsistency = findInconsistency(backup)
-    return inconsistency === null ? { status: 'valid', backup } : refuse(inconsistency)
+    return inconsistency === null ? { status: 'valid', backup } : createInvalidResult(inconsistency)
 }

@@ -3,10 +3,21 @@ import {
     MAX_ACTIVITY_NAME_LENGTH,
     MAX_EXPORT_NAME_LENGTH,
     MAX_NOTE_LENGTH,
+    MAX_OVERTIME_MULTIPLIER_PERCENT,
+    MAX_OVERTIME_THRESHOLD_MINUTES,
     MAX_REMINDER_LABEL_LENGTH,
+    MAX_TARGET_MINUTES,
+    MIN_OVERTIME_MULTIPLIER_PERCENT,
 } from '../domain/limits'
 import { isLocalDate } from '../domain/localDate'
-import { LANGUAGES, LOCATION_STATUSES, ROUNDING_OPTIONS, type TimeEntry } from '../domain/types'
+import {
+    LANGUAGES,
+    LOCATION_STATUSES,
+    REMINDER_DELIVERIES,
+    REMINDER_KINDS,
+    ROUNDING_OPTIONS,
+    type TimeEntry,
+} from '../domain/types'
 import { BACKUP_FORMAT, type BackupHeader } from './backup'
 
 // These rules mirror the database's constraints: whatever the app can store must be valid.
@@ -51,14 +62,14 @@ const activity = z.object({
 const reminder = z.object({
     id,
     label: createTextSchema(MAX_REMINDER_LABEL_LENGTH),
-    kind: z.enum(['clockIn', 'clockOut']),
+    kind: z.enum(REMINDER_KINDS),
     hour: createIntegerSchema(0, 23),
     minute: createIntegerSchema(0, 59),
     weekdays: z.array(createIntegerSchema(0, 6)).check(
         z.minLength(1),
         z.refine((weekdays) => new Set(weekdays).size === weekdays.length),
     ),
-    delivery: z.enum(['alarm', 'notification']),
+    delivery: z.enum(REMINDER_DELIVERIES),
     enabled: z.boolean(),
 })
 
@@ -67,8 +78,12 @@ const payRate = z
         activityId: id,
         effectiveDate: localDate,
         hourlyRateMinorUnits: z.int().check(z.nonnegative()),
-        overtimeThresholdMinutes: z.nullable(createIntegerSchema(1, 10_080)),
-        overtimeMultiplierPercent: z.nullable(createIntegerSchema(100, 1000)),
+        overtimeThresholdMinutes: z.nullable(
+            createIntegerSchema(1, MAX_OVERTIME_THRESHOLD_MINUTES),
+        ),
+        overtimeMultiplierPercent: z.nullable(
+            createIntegerSchema(MIN_OVERTIME_MULTIPLIER_PERCENT, MAX_OVERTIME_MULTIPLIER_PERCENT),
+        ),
     })
     .check(
         z.refine(
@@ -81,7 +96,7 @@ const payRate = z
 
 const dailyTarget = z.object({
     effectiveDate: localDate,
-    targetMinutes: createIntegerSchema(0, 1440),
+    targetMinutes: createIntegerSchema(0, MAX_TARGET_MINUTES),
 })
 
 const settings = z.object({

@@ -13,6 +13,6 @@ describe('describeEntryTimes', () => {
         const localization = createLocalization({ language: 'en', use24h: true }, deviceLocale)
         const entry = buildEntry({ start: '2026-06-10 08:30', end })
 
-        expect(describeEntryTimes(entry, localization)).toBe(expectedText)
+        expect(describeEntryTimes(localization, entry)).toBe(expectedText)
     })
 })

@@ -1,11 +1,11 @@
-import type { EntryTimes } from '../domain/entryValidation'
 import { getLocalDate } from '../domain/localDate'
+import type { EntryTimes } from '../domain/types'
 import type { Localization } from './localization'
 
 /** `Wed, Jun 10 · 08:30 – 12:00`. An end on another day has its own date. */
 export function describeEntryTimes(
-    { startAt, endAt }: EntryTimes,
     { t, formatter }: Localization,
+    { startAt, endAt }: EntryTimes,
 ): string {
     const formatDateAndTime = (instantMs: number): string =>
         `${formatter.formatDate(getLocalDate(instantMs), 'weekdayMonthDay')} · ${formatter.formatTime(instantMs)}`

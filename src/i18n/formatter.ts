@@ -1,5 +1,6 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, padTwoDigits } from '../domain/duration'
 import { getLocalDate } from '../domain/localDate'
+import { getCurrencyDecimals, toMajorUnits } from '../domain/money'
 import { LANGUAGES, type Language, type LocalDate, type TimeOfDay } from '../domain/types'
 import { getTimeOfDay } from '../domain/wallTime'
 
@@ -30,6 +31,7 @@ export type DateStyle = keyof typeof DATE_STYLES
 
 export interface Formatter {
     is24Hour: boolean
+    getDecimalSeparator(): ',' | '.'
     formatDate(date: LocalDate, style: DateStyle): string
     /** `Jan 4 – Jan 10, 2027` */
     formatDateRange(startDate: LocalDate, endDate: LocalDate): string
@@ -40,6 +42,8 @@ export interface Formatter {
     formatDateTime(instantMs: number): string
     formatTimeOfDay(time: TimeOfDay): string
     formatNumber(value: number, options?: Intl.NumberFormatOptions): string
+    /** `$1,234.50`, with the currency's own number of decimals. */
+    formatMoney(minorUnits: number, currencyCode: string): string
     /** `38.00` */
     formatDecimalHours(durationMs: number): string
 }
@@ -115,6 +119,7 @@ export function createFormatter({ regionTag, language, is24Hour }: FormatterOpti
 
     return {
         is24Hour,
+        getDecimalSeparator: () => (formatNumber(0.5).includes(',') ? ',' : '.'),
         formatDate,
         formatDateRange(startDate, endDate) {
             if (startDate === endDate) return formatDate(startDate, 'date')
@@ -128,6 +133,15 @@ export function createFormatter({ regionTag, language, is24Hour }: FormatterOpti
             `${formatDate(getLocalDate(instantMs), 'date')}, ${formatTime(instantMs)}`,
         formatTimeOfDay,
         formatNumber,
+        formatMoney(minorUnits, currencyCode) {
+            const decimals = getCurrencyDecimals(currencyCode)
+            return formatNumber(toMajorUnits(minorUnits, currencyCode), {
+                style: 'currency',
+                currency: currencyCode,
+                minimumFractionDigits: decimals,
+                maximumFractionDigits: decimals,
+            })
+        },
         formatDecimalHours: (durationMs) =>
             formatNumber(durationMs / HOUR_MS, {
                 minimumFractionDigits: 2,

@@ -21,6 +21,7 @@ describe('language', () => {
         expect(
             createLocalization({ ...AUTOMATIC, language: 'de' }, US_DEVICE).t('common.entryCount', {
                 count: 2,
+                formattedCount: '2',
             }),
         ).toBe('2 Einträge')
     })

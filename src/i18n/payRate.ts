@@ -1,7 +1,6 @@
 import { formatMinutes } from '../domain/duration'
 import type { PayRate } from '../domain/types'
 import type { Localization } from './localization'
-import { formatMoney } from './money'
 
 /** `1.5× after 40:00 h a week`, or null if `rate` has no overtime. */
 export function formatOvertimeRule({ t, formatter }: Localization, rate: PayRate): string | null {
@@ -20,5 +19,5 @@ export function formatHourlyRate(
     currencyCode: string,
 ): string {
     if (hourlyRateMinorUnits === 0) return t('pay.unpaid')
-    return t('pay.perHour', { amount: formatMoney(formatter, hourlyRateMinorUnits, currencyCode) })
+    return t('pay.perHour', { amount: formatter.formatMoney(hourlyRateMinorUnits, currencyCode) })
 }

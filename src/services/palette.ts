@@ -1,6 +1,6 @@
 export type ColorScheme = 'light' | 'dark'
 
-/** Material 3 colour roles, each as `#RRGGBB`. */
+/** Material 3 color roles, each as `#RRGGBB`. */
 export interface Palette {
     primary: string
     onPrimary: string
@@ -36,6 +36,6 @@ export interface Palette {
 export interface PaletteProvider {
     /** The wallpaper palette on Android 12 and later, otherwise null. */
     getSystemPalette(scheme: ColorScheme): Palette | null
-    /** Sets the colour behind the root view, which shows during transitions. */
+    /** Sets the color behind the root view, which shows during transitions. */
     setRootBackground(color: string): void
 }

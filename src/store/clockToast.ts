@@ -1,17 +1,17 @@
-import { router } from 'expo-router'
 import type { ClockChange } from '../actions/clockResult'
-import { createActivityNameLookup } from '../domain/activityNames'
+import { createActivityNameLookup } from '../domain/activity'
 import { formatDuration } from '../domain/duration'
 import { getDurationMs, getEffectiveEndAt } from '../domain/entry'
 import type { Activity, TimeEntry } from '../domain/types'
 import type { Localization } from '../i18n/localization'
 import type { Toast } from './appStore'
+import { openEntryDetail } from './openEntryDetail'
 
 function createEditAction(label: string, entry: TimeEntry): Toast['action'] {
     return {
         label,
         onPress() {
-            router.navigate(`/entry/${entry.id}`)
+            openEntryDetail(entry.id)
         },
     }
 }

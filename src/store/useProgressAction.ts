@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react'
-import type { ActionContext } from '../actions/context'
+import type { ActionContext, ProgressListener } from '../actions/context'
 import { useRunAction, type ActionOutcome } from './useRunAction'
 
 interface RunningAction {
@@ -10,20 +10,20 @@ interface RunningAction {
 
 export type RunProgressAction = <Result>(
     title: string,
-    action: (context: ActionContext, onProgress: (fraction: number) => void) => Promise<Result>,
+    action: (context: ActionContext, onProgress: ProgressListener) => Promise<Result>,
     failureMessage?: string,
 ) => Promise<ActionOutcome<Result>>
 
 /**
- * `useRunAction` for long work. `runningAction` holds the props of a `ProgressDialog` meanwhile.
+ * `useRunAction` for long work. `progressDialogProps` holds the props of a `ProgressDialog` meanwhile.
  * A call made while another one runs is ignored.
  */
 export function useProgressAction(): {
-    runningAction: RunningAction | null
+    progressDialogProps: RunningAction | null
     runProgressAction: RunProgressAction
 } {
     const runAction = useRunAction()
-    const [runningAction, setRunningAction] = useState<RunningAction | null>(null)
+    const [progressDialogProps, setRunningAction] = useState<RunningAction | null>(null)
     // A second tap can arrive before the render that shows the dialog.
     const isRunningRef = useRef(false)
 
@@ -40,5 +40,5 @@ export function useProgressAction(): {
         return outcome
     }
 
-    return { runningAction, runProgressAction }
+    return { progressDialogProps, runProgressAction }
 }

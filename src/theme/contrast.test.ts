@@ -43,7 +43,7 @@ describe.each(Object.entries(BRAND_PALETTES))('the %s palette', (_scheme, palett
         )
     })
 
-    it.each(ACTIVITY_COLORS)('has AA contrast for the activity colour %s on a card', (color) => {
+    it.each(ACTIVITY_COLORS)('has AA contrast for the activity color %s on a card', (color) => {
         expect(getContrast(color, palette.surfaceContainer)).toBeGreaterThanOrEqual(
             MIN_GRAPHIC_CONTRAST,
         )

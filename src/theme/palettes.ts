@@ -1,6 +1,6 @@
 import type { ColorScheme, Palette } from '../services/palette'
 
-/** The Material 3 schemes of the seed colour #00796B. */
+/** The Material 3 schemes of the seed color #00796B. */
 export const BRAND_PALETTES: Record<ColorScheme, Palette> = {
     light: {
         primary: '#006B5E',

@@ -6,7 +6,7 @@ export type AppTheme = MD3Theme & { colors: Palette }
 const BLACK = '#000000'
 
 /** `color` is `#RRGGBB`. */
-function setOpacity(color: string, opacity: number): string {
+function appendAlpha(color: string, opacity: number): string {
     return (
         color +
         Math.round(opacity * 255)
@@ -15,7 +15,7 @@ function setOpacity(color: string, opacity: number): string {
     )
 }
 
-/** Sets every colour of Paper's theme, so that none of its purple defaults remains. */
+/** Sets every color of Paper's theme, so that none of its purple defaults remains. */
 export function createTheme(
     scheme: ColorScheme,
     palette: Palette,
@@ -28,11 +28,11 @@ export function createTheme(
             ...palette,
             background: palette.surface,
             onBackground: palette.onSurface,
-            surfaceDisabled: setOpacity(palette.onSurface, 0.12),
-            onSurfaceDisabled: setOpacity(palette.onSurface, 0.38),
+            surfaceDisabled: appendAlpha(palette.onSurface, 0.12),
+            onSurfaceDisabled: appendAlpha(palette.onSurface, 0.38),
             shadow: BLACK,
             scrim: BLACK,
-            backdrop: setOpacity(BLACK, 0.45),
+            backdrop: appendAlpha(BLACK, 0.45),
             elevation: {
                 level0: 'transparent',
                 level1: palette.surfaceContainerLow,

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { MINUTE_MS } from '../../src/domain/duration'
 import { listAllEntries } from '../context'
 import { pressButton } from '../pressButton'
-import { flushEffects, launchApp, renderApp, type TestApp } from '../renderApp'
+import { flushEffects, renderWithContext, renderApp, type TestApp } from '../renderApp'
 import { parseTime } from '../time'
 
 async function toggleLocationCapture(app: TestApp) {
@@ -32,7 +32,7 @@ it('acceptance check 2: the timer continues from the original start after a kill
 
     await app.quit()
     app.services.nowMs = parseTime('2026-06-10 10:27:41')
-    const relaunchedApp = await launchApp(app)
+    const relaunchedApp = await renderWithContext(app)
     await relaunchedApp.advanceTime(1000)
 
     expect(screen.getByRole('timer')).toHaveTextContent('1:27:42')

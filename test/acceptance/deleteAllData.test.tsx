@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry, buildReminder } from '../builders'
 import { createTestContext } from '../context'
-import { flushEffects, launchApp } from '../renderApp'
+import { flushEffects, renderWithContext } from '../renderApp'
 
 it('acceptance check 12: "Delete all data" empties Entries and leaves no reminder scheduled', async () => {
     const context = await createTestContext({
@@ -9,7 +9,7 @@ it('acceptance check 12: "Delete all data" empties Entries and leaves no reminde
         reminders: [buildReminder({ weekdays: [1, 3] })],
     })
     context.services.scheduler.permissions.notifications = 'granted'
-    const app = await launchApp(context, '/settings')
+    const app = await renderWithContext(context, '/settings')
     expect(app.services.scheduler.scheduled).toHaveLength(2)
 
     await app.user.press(screen.getByRole('button', { name: 'Delete all data' }))

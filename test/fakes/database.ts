@@ -12,7 +12,7 @@ export function openTestDatabase(path = ':memory:'): TestDatabase {
     const connection = new Libsql(path)
     const writeStatements = new Map<string, Libsql.Statement>()
 
-    // libsql cannot finalize a statement as expo-sqlite does, so a bulk insert would pile them up in memory.
+    // libsql cannot finalize a statement as expo-sqlite does, so a bulk insert would accumulate statements in memory.
     function getWriteStatement(sql: string): Libsql.Statement {
         const statement = writeStatements.get(sql) ?? connection.prepare(sql)
         writeStatements.set(sql, statement)

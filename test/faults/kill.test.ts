@@ -68,12 +68,15 @@ async function inspectKill(scenarioName, killIndex, completeRun) {
     database.close()
 
     // The interrupted step may have committed without being acknowledged.
-    const wholeStates = completeRun.slice(acknowledgements.length - 1, acknowledgements.length + 1)
+    const committedStates = completeRun.slice(
+        acknowledgements.length - 1,
+        acknowledgements.length + 1,
+    )
     return {
         killIndex,
         isKilled,
         integrity,
-        isWhole: wholeStates.some((state) => state.checksum === checksum),
+        isConsistent: committedStates.some((state) => state.checksum === checksum),
     }
 }
 
@@ -95,7 +98,7 @@ it.each(['clocking', 'firstLaunch', 'upgrade', 'import', 'restore'])(
                 killIndex,
                 isKilled: true,
                 integrity: 'ok',
-                isWhole: true,
+                isConsistent: true,
             })),
         )
     },

@@ -13,20 +13,20 @@ async function runScenario([scenarioName, databasePath, killIndex]: string[]) {
     const steps = await KILL_SCENARIOS[scenarioName](createFakeServices(SCENARIO_NOW_MS, database))
     let statementCount = 0
 
-    async function acknowledge() {
+    async function writeAcknowledgement() {
         database.onStatement = null
         const checksum = await getChecksum(database)
         writeSync(process.stdout.fd, `${JSON.stringify({ statementCount, checksum })}\n`)
     }
 
-    await acknowledge()
+    await writeAcknowledgement()
     for (const step of steps) {
         database.onStatement = () => {
             if (statementCount === Number(killIndex)) process.kill(process.pid, 'SIGKILL')
             statementCount += 1
         }
         await step()
-        await acknowledge()
+        await writeAcknowledgement()
     }
 }
 

@@ -152,7 +152,7 @@ const WRITE_ACTIONS = [
         (context) =>
             savePayRate(context, {
                 rate: { ...RATE, effectiveDate: '2026-01-01' },
-                editedDate: RATE.effectiveDate,
+                replacedDate: RATE.effectiveDate,
             }),
     ],
     ['delete a rate', (context) => deletePayRate(context, RATE)],

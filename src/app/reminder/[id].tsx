@@ -1,1 +1,1 @@
-export { EditReminderScreen as default } from '../../screens/reminders/ReminderEditorScreens'
+export { EditReminderScreen as default } from '../../screens/reminders/EditReminderScreen'

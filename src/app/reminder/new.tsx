@@ -1,1 +1,1 @@
-export { NewReminderScreen as default } from '../../screens/reminders/ReminderEditorScreens'
+export { NewReminderScreen as default } from '../../screens/reminders/NewReminderScreen'

@@ -1,6 +1,6 @@
 import { normalizeActivityName } from '../../domain/activity'
 import { MAX_ACTIVITY_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../domain/limits'
-import { foldCase } from '../../domain/text'
+import { foldCase, shortenText } from '../../domain/text'
 import type { CsvProblem, WarningCode } from './problems'
 import type { RawRow } from './rawRow'
 
@@ -14,12 +14,6 @@ const HASH_LENGTH = 6
 /** The largest prime that fits in 31 bits, and so in HASH_LENGTH base-36 digits. */
 const HASH_MODULUS = 2 ** 31 - 1
 const HASH_MULTIPLIER = 65599
-
-/** Never ends in the first half of a surrogate pair. */
-export function shortenText(text: string, maxLength: number): string {
-    if (text.length <= maxLength) return text
-    return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`
-}
 
 /** Ends in a hash of the full name, so that a name gets the same short form in every file. */
 function shortenName(name: string): string {

@@ -32,7 +32,7 @@ it.each([
     },
 )
 
-it('leads to the licences', async () => {
+it('leads to the licenses', async () => {
     const app = await renderApp({ url: '/about' })
 
     await app.user.press(screen.getByRole('button', { name: 'Open-source licenses' }))
@@ -40,7 +40,7 @@ it('leads to the licences', async () => {
     expect(app.getPathname()).toBe('/licenses')
 })
 
-it('shows the licence text of a package', async () => {
+it('shows the license text of a package', async () => {
     const app = await renderApp({ url: '/licenses' })
 
     await app.user.press(screen.getByRole('button', { name: 'react, MIT' }))

@@ -1,7 +1,7 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { Image, Platform, StyleSheet, View, type ImageSourcePropType } from 'react-native'
 import { Text } from 'react-native-paper'
+import { LinkRow } from '../../components/LinkRow'
 import { ListRow } from '../../components/ListRow'
 import { Notice } from '../../components/Notice'
 import { Screen } from '../../components/Screen'
@@ -56,14 +56,7 @@ export function AboutScreen(): ReactNode {
             </Section>
             <Notice message={t('about.riskNotice')} />
             <Section>
-                <ListRow
-                    hasChevron
-                    icon="license"
-                    title={t('about.licenses')}
-                    onPress={() => {
-                        router.push('/licenses')
-                    }}
-                />
+                <LinkRow icon="license" title={t('about.licenses')} href="/licenses" />
             </Section>
         </Screen>
     )

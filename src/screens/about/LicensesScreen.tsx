@@ -12,7 +12,7 @@ function getLicenseText({ paragraphIndexes }: LicensedPackage): string {
     return paragraphIndexes.map((index) => licenses.paragraphs[index]).join('\n\n')
 }
 
-/** The router evaluates this module, and so the licence data, when the route first opens. */
+/** The router evaluates this module, and so the license data, when the route first opens. */
 export function LicensesScreen(): ReactNode {
     const { t } = useLocalization()
     const [openPackage, setOpenPackage] = useState<LicensedPackage | null>(null)

@@ -15,7 +15,7 @@ async function getWork(app) {
 }
 
 describe('activity form', () => {
-    it('adds an activity with the chosen colour to the list', async () => {
+    it('adds an activity with the chosen color to the list', async () => {
         const app = await openEditor('Add activity')
         await app.user.type(screen.getByLabelText('Name'), 'Studio')
         await app.user.press(screen.getByRole('radio', { name: 'Purple' }))

@@ -9,6 +9,7 @@ import { QueryView } from '../../components/QueryView'
 import { Screen } from '../../components/Screen'
 import { Caption, Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
+import { listActiveActivities } from '../../domain/activity'
 import { getLocalDate } from '../../domain/localDate'
 import type { Activity } from '../../domain/types'
 import type { Localization } from '../../i18n/localization'
@@ -16,9 +17,9 @@ import { useAppStore } from '../../store/appStore'
 import { useQuery } from '../../store/useQuery'
 
 function describeUsage(
+    { t, formatter }: Localization,
     activityId: string,
     usage: ActivityUsage,
-    { t, formatter }: Localization,
 ): string {
     if (activityId === usage.runningActivityId) return t('activities.running')
     const lastUseAt = usage.lastUseByActivityId.get(activityId)
@@ -36,7 +37,7 @@ function ActivityRows({
             key={id}
             hasChevron
             title={name}
-            description={describeUsage(id, usage, localization)}
+            description={describeUsage(localization, id, usage)}
             leading={<ActivityDot color={color} size={20} />}
             onPress={() => {
                 router.navigate({ pathname: '/activities/[id]', params: { id } })
@@ -49,7 +50,7 @@ export function ActivitiesScreen(): ReactNode {
     const { t } = useLocalization()
     const activities = useAppStore((state) => state.activities)
     const query = useQuery(loadActivityUsage)
-    const activeActivities = activities.filter((activity) => !activity.archived)
+    const activeActivities = listActiveActivities(activities)
     const archivedActivities = activities.filter((activity) => activity.archived)
 
     return (

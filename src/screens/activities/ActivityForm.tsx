@@ -45,7 +45,7 @@ export function ActivityForm({
 
     async function saveInput(): Promise<boolean> {
         const { result } = await runAction((context) => saveActivity(context, input))
-        if (result?.status === 'refused') showToast({ message: describeNameError(result.error) })
+        if (result?.status === 'invalid') showToast({ message: describeNameError(result.error) })
         return result?.status === 'saved'
     }
 

@@ -1,20 +1,18 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { EmptyState } from '../../components/EmptyState'
-import { RateSummaryRow } from '../../components/RateSummaryRow'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
-import { useAppStore } from '../../store/appStore'
+import { useActivity } from '../../store/useActivity'
 import { ActivityForm } from './ActivityForm'
 import { ArchiveAndDelete } from './ArchiveAndDelete'
+import { RateSummaryRow } from './RateSummaryRow'
 
 export function EditActivityScreen(): ReactNode {
     const { t } = useLocalization()
     const { id } = useLocalSearchParams<{ id: string }>()
-    const storedActivity = useAppStore((state) =>
-        state.activities.find((activity) => activity.id === id),
-    )
+    const storedActivity = useActivity(id)
     // Keeps the form on screen while it closes after the activity is deleted.
     const [initialActivity] = useState(storedActivity)
 

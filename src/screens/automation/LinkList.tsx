@@ -48,7 +48,7 @@ export function LinkList({ token }: Readonly<{ token: string }>): ReactNode {
                     />
                 ))}
             </Section>
-            <Caption>{t('automation.secrecy')}</Caption>
+            <Caption>{t('automation.tokenWarning')}</Caption>
             <Section>
                 <ListRow
                     isDestructive

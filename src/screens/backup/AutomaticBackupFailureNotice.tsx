@@ -5,7 +5,7 @@ import { Notice } from '../../components/Notice'
 import { useLocalization } from '../../context/localization'
 import type { RunProgressAction } from '../../store/useProgressAction'
 
-const REMEDIES = {
+const RECOVERY_ACTIONS = {
     storageFull: { labelKey: 'common.retry', action: runAutomaticBackup },
     writeFailed: { labelKey: 'backup.automatic.pickDirectory', action: enableAutomaticBackup },
 } as const
@@ -20,7 +20,7 @@ export function AutomaticBackupFailureNotice({
     runProgressAction,
 }: Readonly<AutomaticBackupFailureNoticeProps>): ReactNode {
     const { t } = useLocalization()
-    const { labelKey, action } = REMEDIES[failure]
+    const { labelKey, action } = RECOVERY_ACTIONS[failure]
     return (
         <Notice
             tone="error"

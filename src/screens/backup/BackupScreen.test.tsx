@@ -3,7 +3,7 @@ import { buildSampleSetup, createBackupText } from '../../../test/backupData'
 import { buildEntry } from '../../../test/builders'
 import { createTestContext } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, launchApp, renderApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
 import { DAY_MS } from '../../domain/duration'
 
 const NEWER_ENTRY = { start: '2026-06-11 09:00', end: '2026-06-11 11:00' }
@@ -100,7 +100,7 @@ describe('restoring', () => {
 
     it.each([
         ['truncated', (text) => text.slice(0, -50), /its end is missing/],
-        ['foreign', () => 'Date,Activity', /not a Hourmark backup/],
+        ['foreign', () => 'Date,Activity', /not an Hourmark backup/],
         ['newer', (text) => text.replace('"version": 1', '"version": 2'), /newer version/],
         ['damaged', (text) => text.replace('40.74171', '140'), /\(entries, no\. 1, inLat\)/],
         ['incomplete', (text) => text.replace('"settings"', '"other"'), /\(settings\)/],
@@ -122,7 +122,7 @@ describe('automatic backup', () => {
         const context = await createTestContext()
         context.services.backupDirectories = null
 
-        await launchApp(context, '/backup')
+        await renderWithContext(context, '/backup')
 
         expect(screen.getByRole('button', { name: 'Make backup file' })).toBeOnTheScreen()
         expect(screen.queryByRole('switch')).toBeNull()

@@ -14,7 +14,7 @@ import { RestoreSection } from './RestoreSection'
 export function BackupScreen(): ReactNode {
     const { t } = useLocalization()
     const statusQuery = useQuery(loadBackupStatus)
-    const { runningAction, runProgressAction } = useProgressAction()
+    const { progressDialogProps, runProgressAction } = useProgressAction()
 
     return (
         <Screen title={t('backup.title')} navigation="back">
@@ -44,7 +44,7 @@ export function BackupScreen(): ReactNode {
                     </>
                 )}
             </QueryView>
-            {runningAction && <ProgressDialog {...runningAction} />}
+            {progressDialogProps && <ProgressDialog {...progressDialogProps} />}
         </Screen>
     )
 }

@@ -3,6 +3,7 @@ import type { RestorePreview } from '../../actions/restorePreview'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { Notice } from '../../components/Notice'
 import { useLocalization } from '../../context/localization'
+import { buildCountParameters } from '../../i18n/countParameters'
 import { SummaryComparison } from './SummaryComparison'
 
 interface RestorePreviewDialogProps {
@@ -31,7 +32,10 @@ export function RestorePreviewDialog({
             {newerEntryCount > 0 && (
                 <Notice
                     tone="error"
-                    message={t('backup.preview.newerEntries', { count: newerEntryCount })}
+                    message={t(
+                        'backup.preview.newerEntries',
+                        buildCountParameters(formatter, newerEntryCount),
+                    )}
                 />
             )}
             <SummaryComparison current={currentSummary} restored={backupSummary} />

@@ -11,6 +11,7 @@ import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import type { Backup } from '../../formats/backup'
+import { buildCountParameters } from '../../i18n/countParameters'
 import { useAppStore } from '../../store/appStore'
 import type { RunProgressAction } from '../../store/useProgressAction'
 import { describeRefusal } from './backupText'
@@ -76,7 +77,7 @@ export function RestoreSection({
                     icon="undo-variant"
                     title={t('backup.restore.undo')}
                     description={t('backup.restore.undoDescription', {
-                        count: lastRestore.replacedEntryCount,
+                        ...buildCountParameters(formatter, lastRestore.replacedEntryCount),
                         time: formatter.formatDateTime(lastRestore.restoredAt),
                     })}
                     onPress={() => void showPreview('replacedData')}

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { EmptyState } from '../../components/EmptyState'
 import { useLocalization } from '../../context/localization'
-import { getDefaultActivity } from '../../domain/activity'
+import { getDefaultActivity, listActiveActivities } from '../../domain/activity'
 import { getPreferredActivityId, type ClockState } from '../../domain/clockState'
 import type { Workday } from '../../domain/target'
 import { useAppStore } from '../../store/appStore'
@@ -56,7 +56,7 @@ export function ClockPanel({ state, workday, nowMs }: Readonly<ClockPanelProps>)
     // A pick applies to the next clock-in only.
     if (state.kind === 'in' && pickedId !== null) setPickedId(null)
 
-    const activeActivities = activities.filter((activity) => !activity.archived)
+    const activeActivities = listActiveActivities(activities)
     const activity =
         state.kind === 'in'
             ? activities.find(({ id }) => id === state.entry.activityId)

@@ -4,7 +4,7 @@ import { listAllEntries } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
 import { createPermittedContext } from '../../../test/notifications'
 import { pressButton } from '../../../test/pressButton'
-import { flushEffects, launchApp, renderApp, type TestApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, renderApp, type TestApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
 import { getItem } from '../../domain/array'
 import type { ReminderKind, TimeEntry } from '../../domain/types'
@@ -110,7 +110,7 @@ describe('the question about a manual entry that ends in the future', () => {
         ])
     })
 
-    it('changes nothing when cancelled', async () => {
+    it('changes nothing when canceled', async () => {
         const app = await renderApp({ entries: [entry] })
         await pressButton(app, 'Clock in')
 
@@ -158,7 +158,7 @@ describe('clocking at an earlier time', () => {
 describe('the question after a tap on a reminder', () => {
     async function tapReminder(kind: ReminderKind, entries: TimeEntry[]) {
         const reminder = buildReminder({ id: 'due', kind, hour: 15, minute: 1, weekdays: [3] })
-        const app = await launchApp(
+        const app = await renderWithContext(
             await createPermittedContext({ reminders: [reminder], entries }),
         )
         app.services.nowMs = parseTime('2026-06-10 15:01')

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
 import { createTestContext, listAllEntries } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, launchApp, renderApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
 import { pressButton } from '../../../test/pressButton'
 import { parseTime } from '../../../test/time'
 import { MINUTE_MS, SECOND_MS } from '../../domain/duration'
@@ -54,7 +54,7 @@ describe('clocked out', () => {
         await context.repository.runTransaction(({ activities }) =>
             activities.update(WORK_ID, { archived: true }),
         )
-        const app = await launchApp(context)
+        const app = await renderWithContext(context)
         expect(screen.queryByRole('button', { name: 'Clock in' })).not.toBeOnTheScreen()
 
         await pressButton(app, label)
@@ -161,7 +161,7 @@ describe('a break', () => {
         await pressButton(app, 'Break')
         await app.advanceTime(5 * MINUTE_MS)
 
-        expect(screen.getByText('On break')).toBeOnTheScreen()
+        expect(screen.getByText('On a break')).toBeOnTheScreen()
         expect(screen.getByRole('timer')).toHaveTextContent('0:05:00')
         expect(screen.getByLabelText('Today 1:30')).toBeOnTheScreen()
     })
@@ -236,7 +236,7 @@ describe('the summary', () => {
         database.getAllAsync = (sql, parameters) =>
             sql.includes('LIMIT ?') ? new Promise(() => undefined) : getAllAsync(sql, parameters)
 
-        await launchApp(context)
+        await renderWithContext(context)
 
         expect(screen.getByRole('timer')).toHaveTextContent('1:30:00')
         expect(screen.getByLabelText('Balance …')).toBeOnTheScreen()

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
 import { loadClockData, type ClockData } from '../../actions/clockData'
-import { EntryGroup } from '../../components/EntryGroup'
 import type { IconName } from '../../components/iconName'
 import { QueryView } from '../../components/QueryView'
 import { Screen } from '../../components/Screen'
 import { SectionHeader } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { getClockState, type ClockState } from '../../domain/clockState'
+import { buildCountParameters } from '../../i18n/countParameters'
 import { useAppStore } from '../../store/appStore'
 import { useNow } from '../../store/useNow'
 import { useQuery } from '../../store/useQuery'
@@ -17,6 +17,7 @@ import { SPACING } from '../../theme/tokens'
 import { ClockPanel } from './ClockPanel'
 import { IdlePromptDialog } from './IdlePromptDialog'
 import { SummaryCard } from './SummaryCard'
+import { TodayEntries } from './TodayEntries'
 import { useOverlongPrompt } from './useOverlongPrompt'
 import { WorkPromptDialog } from './WorkPromptDialog'
 
@@ -49,7 +50,7 @@ function PromptDialog({ state, nowMs }: Readonly<{ state: ClockState; nowMs: num
 }
 
 function ClockContent({ data }: Readonly<{ data: ClockData }>): ReactNode {
-    const { t } = useLocalization()
+    const { t, formatter } = useLocalization()
     const isLocationEnabled = useAppStore((store) => store.settings.locationEnabled)
     const nowMs = useNow()
     const state = getClockState(data.currentEntry, nowMs)
@@ -63,9 +64,9 @@ function ClockContent({ data }: Readonly<{ data: ClockData }>): ReactNode {
                 <View>
                     <SectionHeader
                         title={t('common.today')}
-                        detail={t('common.entryCount', { count: entryCount })}
+                        detail={t('common.entryCount', buildCountParameters(formatter, entryCount))}
                     />
-                    <EntryGroup entries={data.todayEntries} />
+                    <TodayEntries entries={data.todayEntries} />
                 </View>
             ) : (
                 <Hint icon="clock-outline" text={t('clock.noEntriesToday')} />

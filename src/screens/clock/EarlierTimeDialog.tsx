@@ -65,7 +65,7 @@ export function EarlierTimeDialog({
         setError(
             result.error.kind === 'endInFuture'
                 ? t('clock.earlier.endInFuture')
-                : describeEntryTimeError(result.error, localization),
+                : describeEntryTimeError(localization, result.error),
         )
     }
 
@@ -92,7 +92,7 @@ export function EarlierTimeDialog({
                 </View>
             )}
             <DateTimeFields
-                dateLabel={t('clock.earlier.date')}
+                dateLabel={t('entryForm.date')}
                 timeLabel={timeLabel}
                 value={input}
                 onChange={changeInput}

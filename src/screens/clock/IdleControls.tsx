@@ -31,11 +31,11 @@ export function IdleControls({
             {isOnBreak && (
                 <MainButtons
                     secondary={{
-                        label: t('clock.endShift'),
+                        label: t('common.endShift'),
                         onPress: () => void runCommand({ kind: 'clockOut' }),
                     }}
                     primary={{
-                        label: t('clock.resume'),
+                        label: t('common.resume'),
                         icon: 'play',
                         onPress: () => void runCommand({ kind: 'resume', activityId }),
                     }}

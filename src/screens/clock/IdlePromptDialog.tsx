@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { useLocalization } from '../../context/localization'
-import { getDefaultActivity } from '../../domain/activity'
-import { createActivityNameLookup } from '../../domain/activityNames'
+import { createActivityNameLookup, getDefaultActivity } from '../../domain/activity'
 import { getPreferredActivityId, type ClockState } from '../../domain/clockState'
 import { getEffectiveEndAt } from '../../domain/entry'
 import { useAppStore } from '../../store/appStore'
@@ -35,7 +34,7 @@ export function IdlePromptDialog({
         getPreferredActivityId(state, lastActivityId),
     )
     const isOnBreak = state.kind === 'onBreak'
-    const confirmLabel = t(isOnBreak ? 'clock.resume' : 'common.clockIn')
+    const confirmLabel = t(isOnBreak ? 'common.resume' : 'common.clockIn')
 
     return (
         <>
@@ -80,7 +79,7 @@ export function IdlePromptDialog({
                     message={t('clock.earlier.clockInMessage', {
                         activity: getActivityName(prompt.activityId),
                     })}
-                    timeLabel={t('clock.earlier.start')}
+                    timeLabel={t('entryForm.start')}
                     confirmLabel={confirmLabel}
                     createCommand={(startAt) => ({
                         kind: 'clockInEarlier',

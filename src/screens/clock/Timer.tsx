@@ -8,7 +8,7 @@ import { useRingSize } from './ProgressRing'
 /** The font size, as a fraction of the ring's size, at which one character would span the ring. */
 const FONT_SIZE_FACTOR = 1.35
 
-/** The only component that renders every second. */
+/** The only component on Clock that renders every second. */
 export function Timer({ startAt }: Readonly<{ startAt: number }>): ReactNode {
     const nowMs = useNow(SECOND_MS, startAt)
     const text = formatTimer(Math.max(0, nowMs - startAt))

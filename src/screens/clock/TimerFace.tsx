@@ -48,7 +48,7 @@ export function TimerFace({
                     maxFontSizeMultiplier={MAX_FONT_SCALE}
                     style={[styles.text, { color }]}
                 >
-                    {formatSince(startAt, today, localization)}
+                    {formatSince(localization, startAt, today)}
                 </Text>
                 {hasLocation && (
                     <View

@@ -35,7 +35,7 @@ export function WorkControls({
         <>
             <MainButtons
                 secondary={{
-                    label: t('clock.startBreak'),
+                    label: t('common.startBreak'),
                     icon: 'coffee-outline',
                     onPress: () => void runCommand({ kind: 'startBreak' }),
                 }}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 import { ChoiceDialog } from '../../components/ChoiceDialog'
 import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { useLocalization } from '../../context/localization'
-import { createActivityNameLookup } from '../../domain/activityNames'
+import { createActivityNameLookup, listActiveActivities } from '../../domain/activity'
 import { getLocalDate } from '../../domain/localDate'
 import type { TimeEntry } from '../../domain/types'
 import { useAppStore } from '../../store/appStore'
@@ -34,14 +34,14 @@ export function WorkPromptDialog({
     const clockOutProps = {
         message: t('clock.clockedInSince', {
             activity: getActivityName(activityId),
-            since: formatSince(startAt, today, localization),
+            since: formatSince(localization, startAt, today),
         }),
         confirmLabel: t('common.clockOut'),
         onDismiss,
     }
     const earlierProps = {
         ...clockOutProps,
-        timeLabel: t('clock.earlier.end'),
+        timeLabel: t('entryForm.end'),
         entryStartAt: startAt,
         createCommand: (endAt: number) => ({ kind: 'clockOutEarlier' as const, endAt }),
     }
@@ -72,9 +72,11 @@ export function WorkPromptDialog({
                 <ChoiceDialog
                     title={t('clock.switchActivity')}
                     message={t('clock.switchMessage')}
-                    choices={activities
-                        .filter(({ archived }) => !archived)
-                        .map(({ id, name, color }) => ({ value: id, label: name, color }))}
+                    choices={listActiveActivities(activities).map(({ id, name, color }) => ({
+                        value: id,
+                        label: name,
+                        color,
+                    }))}
                     value={activityId}
                     onChoose={(chosenId) =>
                         void runCommand({ kind: 'switchActivity', activityId: chosenId })

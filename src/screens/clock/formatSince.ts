@@ -4,9 +4,9 @@ import type { Localization } from '../../i18n/localization'
 
 /** `since 12:45`, with the date if `startAt` is not on `today`. */
 export function formatSince(
+    { t, formatter }: Localization,
     startAt: number,
     today: LocalDate,
-    { t, formatter }: Localization,
 ): string {
     const date = getLocalDate(startAt)
     const time = formatter.formatTime(startAt)

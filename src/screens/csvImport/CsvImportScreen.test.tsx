@@ -25,7 +25,7 @@ async function renderPickedFile(content, { entries = [], byteCount = undefined }
 }
 
 describe('choosing a file', () => {
-    it('stays on the explanation when the picker is cancelled', async () => {
+    it('stays on the explanation when the picker is canceled', async () => {
         await renderPickedFile(null)
 
         expect(screen.getByText('Toggl Track and Clockify')).toBeOnTheScreen()

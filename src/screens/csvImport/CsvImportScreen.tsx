@@ -7,10 +7,10 @@ import { IconButton } from '../../components/IconButton'
 import { ProgressDialog } from '../../components/ProgressDialog'
 import { Screen } from '../../components/Screen'
 import { useLocalization } from '../../context/localization'
+import { buildCountParameters } from '../../i18n/countParameters'
 import { DateOrderQuestion } from './DateOrderQuestion'
 import { FindingList } from './FindingList'
 import { ImportIntro } from './ImportIntro'
-import { buildCountParameters } from './importText'
 import { PreviewSummary } from './PreviewSummary'
 import { Refusal } from './Refusal'
 import { useCsvImport, type CsvImport } from './useCsvImport'
@@ -62,7 +62,7 @@ function MainButton({ step, chooseFile, importRows }: Readonly<CsvImport>): Reac
         return (
             <Button
                 isLarge
-                label={t('csvImport.result.viewEntries')}
+                label={t('common.viewEntries')}
                 onPress={() => {
                     router.dismissTo('/entries')
                 }}
@@ -98,7 +98,7 @@ function MainButton({ step, chooseFile, importRows }: Readonly<CsvImport>): Reac
 export function CsvImportScreen(): ReactNode {
     const { t } = useLocalization()
     const csvImport = useCsvImport()
-    const { step, stepNumber, runningAction, chooseFile } = csvImport
+    const { step, stepNumber, progressDialogProps, chooseFile } = csvImport
     const isPreview = step.name === 'preview'
     const isResult = step.name === 'result'
     const hasList = isPreview || (isResult && step.result.skippedRows.length > 0)
@@ -121,7 +121,7 @@ export function CsvImportScreen(): ReactNode {
             footer={<MainButton {...csvImport} />}
         >
             <StepContent key={stepNumber} {...csvImport} />
-            {runningAction && <ProgressDialog {...runningAction} />}
+            {progressDialogProps && <ProgressDialog {...progressDialogProps} />}
         </Screen>
     )
 }

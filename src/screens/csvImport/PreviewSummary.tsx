@@ -9,9 +9,9 @@ import { Caption, Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { formatDuration } from '../../domain/duration'
 import { getLocalDate } from '../../domain/localDate'
+import { buildCountParameters } from '../../i18n/countParameters'
 import { useAppTheme } from '../../theme/theme'
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
-import { buildCountParameters } from './importText'
 
 const MAX_LISTED_ACTIVITY_COUNT = 50
 

@@ -1,5 +1,4 @@
-import { shortenText } from '../../formats/csv/rowText'
-import type { Formatter } from '../../i18n/formatter'
+import { shortenText } from '../../domain/text'
 
 const MAX_EXCERPT_LENGTH = 80
 
@@ -9,12 +8,4 @@ export function formatExcerpt(value: string): string {
         value.slice(0, 2 * MAX_EXCERPT_LENGTH).replace(/\s+/g, ' '),
         MAX_EXCERPT_LENGTH,
     )
-}
-
-/** The parameters of a plural message whose number can have thousands. */
-export function buildCountParameters(
-    formatter: Formatter,
-    count: number,
-): { count: number; formattedCount: string } {
-    return { count, formattedCount: formatter.formatNumber(count) }
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import type { ActionContext } from '../../actions/context'
+import type { ActionContext, ProgressListener } from '../../actions/context'
 import { importCsvRows, type CsvImportResult } from '../../actions/csvImport'
 import { previewCsvImport, type CsvImportPreview } from '../../actions/csvImportPreview'
 import { pickTextFile } from '../../actions/pickTextFile'
@@ -23,7 +23,10 @@ type ImportStep =
     | { name: 'preview'; fileName: string | null; preview: CsvImportPreview }
     | { name: 'result'; result: CsvImportResult }
 
-export interface CsvImport extends Pick<ReturnType<typeof useProgressAction>, 'runningAction'> {
+export interface CsvImport extends Pick<
+    ReturnType<typeof useProgressAction>,
+    'progressDialogProps'
+> {
     step: ImportStep
     /** Differs between two previews, so that the second starts scrolled to the top. */
     stepNumber: number
@@ -32,12 +35,10 @@ export interface CsvImport extends Pick<ReturnType<typeof useProgressAction>, 'r
     importRows: (preview: CsvImportPreview) => void
 }
 
-type OnProgress = (fraction: number) => void
-
 async function previewFile(
     context: ActionContext,
     file: CsvFile,
-    onProgress: OnProgress,
+    onProgress: ProgressListener,
     dateOrder?: DateOrder,
 ): Promise<ImportStep> {
     const result = await previewCsvImport(context, { text: file.text, dateOrder }, onProgress)
@@ -52,7 +53,7 @@ async function previewFile(
 
 async function pickAndPreviewFile(
     context: ActionContext,
-    onProgress: OnProgress,
+    onProgress: ProgressListener,
 ): Promise<ImportStep | null> {
     const file = await pickTextFile(context)
     if (file.status === 'canceled') return null
@@ -60,17 +61,20 @@ async function pickAndPreviewFile(
     return previewFile(context, file, onProgress)
 }
 
-/** The steps of an import. After a failure or a cancelled picker the current step stays. */
+/** The steps of an import. After a failure or a canceled picker the current step stays. */
 export function useCsvImport(): CsvImport {
     const { t } = useLocalization()
-    const { runningAction, runProgressAction } = useProgressAction()
+    const { progressDialogProps, runProgressAction } = useProgressAction()
     const [step, setStep] = useState<ImportStep>({ name: 'intro' })
     const [stepNumber, setStepNumber] = useState(0)
 
     async function advanceStep(
         title: string,
         failureMessage: string,
-        loadStep: (context: ActionContext, onProgress: OnProgress) => Promise<ImportStep | null>,
+        loadStep: (
+            context: ActionContext,
+            onProgress: ProgressListener,
+        ) => Promise<ImportStep | null>,
     ): Promise<void> {
         const { result } = await runProgressAction(title, loadStep, failureMessage)
         if (!result) return
@@ -81,7 +85,7 @@ export function useCsvImport(): CsvImport {
     return {
         step,
         stepNumber,
-        runningAction,
+        progressDialogProps,
         chooseFile: () =>
             void advanceStep(t('csvImport.reading'), t('csvImport.readFailed'), pickAndPreviewFile),
         chooseDateOrder: (file, dateOrder) =>

@@ -16,7 +16,7 @@ import { useProgressAction } from '../../store/useProgressAction'
 export function DeleteDataScreen(): ReactNode {
     const { t } = useLocalization()
     const showToast = useAppStore((state) => state.showToast)
-    const { runningAction, runProgressAction } = useProgressAction()
+    const { progressDialogProps, runProgressAction } = useProgressAction()
     const [typedText, setTypedText] = useState('')
     const word = t('deletion.confirmationWord')
     // Accents are ignored because the keyboard may not match the app's language.
@@ -64,7 +64,7 @@ export function DeleteDataScreen(): ReactNode {
                 action={{
                     label: t('deletion.backUpFirst'),
                     onPress: () => {
-                        router.push('/backup')
+                        router.navigate('/backup')
                     },
                 }}
             />
@@ -75,7 +75,7 @@ export function DeleteDataScreen(): ReactNode {
                 <ListRow icon="cog-outline" title={t('deletion.items.settings')} />
             </Section>
             <Caption>{t('deletion.turnsOff')}</Caption>
-            {runningAction && <ProgressDialog {...runningAction} />}
+            {progressDialogProps && <ProgressDialog {...progressDialogProps} />}
         </Screen>
     )
 }

@@ -3,6 +3,7 @@ import { loadActivityUsage } from '../../actions/activities'
 import { ActivityChips } from '../../components/ActivityChips'
 import { Chip } from '../../components/Chip'
 import { useLocalization } from '../../context/localization'
+import { listActiveActivities } from '../../domain/activity'
 import { useAppStore } from '../../store/appStore'
 import { useQuery } from '../../store/useQuery'
 
@@ -27,7 +28,7 @@ export function ActivityFilter({
     return (
         <ActivityChips
             role="checkbox"
-            activities={[...activities.filter(({ archived }) => !archived), ...archivedActivities]}
+            activities={[...listActiveActivities(activities), ...archivedActivities]}
             selectedIds={selectedIds}
             onPress={(activityId) => {
                 onChange(

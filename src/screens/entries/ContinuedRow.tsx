@@ -2,12 +2,12 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import type { EntryRowProps } from '../../components/EntryRow'
-import { openEntryDetail } from '../../components/openEntryDetail'
 import { useLocalization } from '../../context/localization'
 import { formatDuration } from '../../domain/duration'
 import { sumTimeOnDate } from '../../domain/entryDay'
 import { getLocalDate } from '../../domain/localDate'
-import { useAppStore } from '../../store/appStore'
+import { openEntryDetail } from '../../store/openEntryDetail'
+import { useActivity } from '../../store/useActivity'
 import { useAppTheme } from '../../theme/theme'
 import { MIN_TOUCH_SIZE, SPACING, TABULAR_DIGITS } from '../../theme/tokens'
 
@@ -19,9 +19,7 @@ export function ContinuedRow({
 }: Readonly<Pick<EntryRowProps, 'entry' | 'date' | 'nowMs'>>): ReactNode {
     const { t, formatter } = useLocalization()
     const color = useAppTheme().colors.onSurfaceVariant
-    const activity = useAppStore((state) =>
-        state.activities.find(({ id }) => id === entry.activityId),
-    )
+    const activity = useActivity(entry.activityId)
     const duration = formatDuration(sumTimeOnDate([entry], date, nowMs))
     const description = t('entries.continued', {
         activity: activity?.name ?? '',

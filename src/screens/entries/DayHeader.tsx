@@ -10,7 +10,7 @@ import type { Localization } from '../../i18n/localization'
 import { useAppStore } from '../../store/appStore'
 import { SPACING } from '../../theme/tokens'
 
-function describeDate(date: LocalDate, today: LocalDate, { t, formatter }: Localization): string {
+function describeDate({ t, formatter }: Localization, date: LocalDate, today: LocalDate): string {
     if (date === today) return t('common.today')
     if (date === addDays(today, -1)) return t('common.yesterday')
     const isCurrentYear = getDateParts(date).year === getDateParts(today).year
@@ -24,7 +24,7 @@ export function DayHeader({ day, nowMs }: Readonly<{ day: EntryDay; nowMs: numbe
     return (
         <View style={styles.header}>
             <SectionHeader
-                title={describeDate(day.date, today, localization)}
+                title={describeDate(localization, day.date, today)}
                 detail={formatDuration(totalMs)}
             />
         </View>

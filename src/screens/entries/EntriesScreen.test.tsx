@@ -47,7 +47,7 @@ describe('rows', () => {
         expect(screen.getByText('No hours yet — clock in to start')).toBeOnTheScreen()
     })
 
-    it("shows a day's total without its labelled break", async () => {
+    it("shows a day's total without its labeled break", async () => {
         await renderEntries({ entries: buildTwoDays() })
 
         expect(screen.getByText('7:30')).toBeOnTheScreen()

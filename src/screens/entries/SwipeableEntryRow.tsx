@@ -7,9 +7,9 @@ import Swipeable, {
 import { Icon, Text } from 'react-native-paper'
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
 import { EntryRow, type EntryRowProps } from '../../components/EntryRow'
-import { openEntryDetail } from '../../components/openEntryDetail'
 import { useLocalization } from '../../context/localization'
 import type { TimeEntry } from '../../domain/types'
+import { openEntryDetail } from '../../store/openEntryDetail'
 import { useAppTheme } from '../../theme/theme'
 import { SPACING } from '../../theme/tokens'
 
@@ -24,7 +24,7 @@ function SwipeHint({
     const { colors } = useAppTheme()
     const isDelete = action === 'delete'
     const color = isDelete ? colors.onError : colors.onPrimary
-    // At rest its colour would show as a fringe at the card's rounded corners.
+    // At rest its color would show as a fringe at the card's rounded corners.
     const visibility = useAnimatedStyle(() => ({ opacity: progress.get() > 0 ? 1 : 0 }))
     return (
         <Animated.View

@@ -3,7 +3,7 @@ import { ActivityDot } from '../../components/ActivityDot'
 import { ChoiceDialog } from '../../components/ChoiceDialog'
 import { PickerField } from '../../components/PickerField'
 import { useLocalization } from '../../context/localization'
-import { listSelectableActivities } from '../../domain/entryEdit'
+import { listSelectableActivities } from '../../domain/activity'
 import { useAppStore } from '../../store/appStore'
 import { useActivity } from '../../store/useActivity'
 

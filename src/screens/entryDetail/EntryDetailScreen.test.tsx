@@ -196,7 +196,7 @@ describe('the open entry', () => {
 })
 
 describe('deleting', () => {
-    it('keeps the entry when the confirmation is cancelled', async () => {
+    it('keeps the entry when the confirmation is canceled', async () => {
         const app = await renderDetail(buildShift())
         await pressButton(app, 'Delete entry')
 

@@ -1,9 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { loadEntryDetail } from '../../actions/entryDetail'
-import { EmptyState } from '../../components/EmptyState'
-import { QueryView } from '../../components/QueryView'
-import { Screen } from '../../components/Screen'
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
 import { useLocalization } from '../../context/localization'
 import { useQuery } from '../../store/useQuery'
 import { EntryEditor } from './EntryEditor'
@@ -15,22 +13,21 @@ export function EntryDetailScreen(): ReactNode {
 
     if (query.data) return <EntryEditor key={query.data.entry.id} {...query.data} />
     return (
-        <Screen title={t('entryForm.detail.title')} navigation="back">
-            <QueryView query={query}>
-                {() => (
-                    <EmptyState
-                        icon="clock-remove-outline"
-                        title={t('entryForm.detail.notFoundTitle')}
-                        message={t('entryForm.detail.notFoundMessage')}
-                        action={{
-                            label: t('entryForm.detail.notFoundAction'),
-                            onPress: () => {
-                                router.dismissTo('/entries')
-                            },
-                        }}
-                    />
-                )}
-            </QueryView>
-        </Screen>
+        <QueryFallbackScreen
+            title={t('entryForm.detail.title')}
+            navigation="back"
+            query={query}
+            emptyState={{
+                icon: 'clock-remove-outline',
+                title: t('entryForm.detail.notFoundTitle'),
+                message: t('entryForm.detail.notFoundMessage'),
+                action: {
+                    label: t('entryForm.detail.notFoundAction'),
+                    onPress: () => {
+                        router.dismissTo('/entries')
+                    },
+                },
+            }}
+        />
     )
 }

@@ -5,8 +5,8 @@ import { FormScreen } from '../../components/FormScreen'
 import { IconButton } from '../../components/IconButton'
 import { NoteFields } from '../../components/NoteFields'
 import { useLocalization } from '../../context/localization'
+import { floorToMinute } from '../../domain/duration'
 import { getEntryChanges, type EntryDraft } from '../../domain/entryEdit'
-import { floorToMinute } from '../../domain/wallTimeInput'
 import { describeEntryTimeError } from '../../i18n/entryTimeError'
 import { useAppStore } from '../../store/appStore'
 import { useNow } from '../../store/useNow'
@@ -63,7 +63,7 @@ export function EntryEditor({ entry, overlappingStartAt }: Readonly<EntryDetail>
             updateEntry(context, { id: entry.id, changes }),
         )
         if (result?.status === 'invalid')
-            showToast({ message: describeEntryTimeError(result.error, localization) })
+            showToast({ message: describeEntryTimeError(localization, result.error) })
         if (result?.status === 'saved') showToast({ message: t('entryForm.detail.saved') })
         return result?.status === 'saved'
     }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
+import { Badge } from '../../components/Badge'
 import { useLocalization } from '../../context/localization'
 import { formatDuration, formatTimer, SECOND_MS } from '../../domain/duration'
 import { getDurationMs } from '../../domain/entry'
@@ -8,18 +9,7 @@ import { getLocalDate } from '../../domain/localDate'
 import type { TimeEntry } from '../../domain/types'
 import { useNow } from '../../store/useNow'
 import { useAppTheme } from '../../theme/theme'
-import { RADIUS, SPACING, TABULAR_DIGITS } from '../../theme/tokens'
-
-function Badge({ label }: Readonly<{ label: string }>): ReactNode {
-    const { colors } = useAppTheme()
-    return (
-        <View style={[styles.badge, { backgroundColor: colors.secondaryContainer }]}>
-            <Text variant="labelMedium" style={{ color: colors.onSecondaryContainer }}>
-                {label}
-            </Text>
-        </View>
-    )
-}
+import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
 
 function DurationText({ text }: Readonly<{ text: string }>): ReactNode {
     const { t } = useLocalization()
@@ -75,10 +65,5 @@ const styles = StyleSheet.create({
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACING.sm,
-    },
-    badge: {
-        paddingHorizontal: SPACING.sm,
-        paddingVertical: SPACING.xs,
-        borderRadius: RADIUS.chip,
     },
 })

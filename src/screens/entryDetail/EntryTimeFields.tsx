@@ -46,7 +46,7 @@ export function EntryTimeFields({
     const endAt = endInput && getInputInstant(endInput)
     const isStampDropped =
         entry.outLocationStatus === 'captured' && isForgottenEndCorrection(entry, endAt)
-    const errorMessage = error && describeEntryTimeError(error, localization)
+    const errorMessage = error && describeEntryTimeError(localization, error)
     const isMessageAtEnd = endInput !== null && isEndError(error)
 
     return (
@@ -84,10 +84,10 @@ export function EntryTimeFields({
             {overlappingStartAt !== null && (
                 <Notice
                     icon="alert-outline"
-                    message={describeEntryTimeError(
-                        { kind: 'overlap', otherStartAt: overlappingStartAt },
-                        localization,
-                    )}
+                    message={describeEntryTimeError(localization, {
+                        kind: 'overlap',
+                        otherStartAt: overlappingStartAt,
+                    })}
                 />
             )}
             {!error && endAt !== null && endAt > nowMs && (

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { DateField } from '../../components/DateField'
 import { useLocalization } from '../../context/localization'
-import { needsDateInput } from '../../domain/entrySplit'
+import { needsDateInput } from '../../domain/entrySplitDefaults'
 import { getLocalDate } from '../../domain/localDate'
 import type { TimeRange } from '../../domain/types'
 import type { WallTimeInput } from '../../domain/wallTimeInput'

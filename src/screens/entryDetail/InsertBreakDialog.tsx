@@ -4,7 +4,8 @@ import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { Notice } from '../../components/Notice'
 import { useLocalization } from '../../context/localization'
 import { formatDuration } from '../../domain/duration'
-import { findBreakError, inferDateInRange, suggestBreak } from '../../domain/entrySplit'
+import { findBreakError } from '../../domain/entrySplit'
+import { inferDateInRange, suggestBreak } from '../../domain/entrySplitDefaults'
 import { getWorkedMs, resolveTimePair } from '../../domain/manualEntry'
 import type { TimeRange } from '../../domain/types'
 import { describeEntryTimes } from '../../i18n/entryTimes'
@@ -33,7 +34,7 @@ export function InsertBreakDialog({
     return (
         <ConfirmDialog
             title={t('entryForm.break.insert')}
-            message={describeEntryTimes(range, localization)}
+            message={describeEntryTimes(localization, range)}
             confirmLabel={t('entryForm.break.insertConfirm')}
             isConfirmDisabled={breakRange === null || error !== null}
             onConfirm={() => {

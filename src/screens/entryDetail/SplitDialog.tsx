@@ -4,7 +4,8 @@ import { Notice } from '../../components/Notice'
 import { ClockChangeNotice, WallTimeField } from '../../components/WallTimeField'
 import { useLocalization } from '../../context/localization'
 import { formatDuration } from '../../domain/duration'
-import { findGapError, inferDateInRange, suggestSplitTime } from '../../domain/entrySplit'
+import { findGapError } from '../../domain/entrySplit'
+import { inferDateInRange, suggestSplitTime } from '../../domain/entrySplitDefaults'
 import type { TimeRange } from '../../domain/types'
 import { createWallTimeInput, getInputInstant } from '../../domain/wallTimeInput'
 import { describeEntryTimes } from '../../i18n/entryTimes'
@@ -38,7 +39,7 @@ export function SplitDialog({
     return (
         <ConfirmDialog
             title={t('entryForm.split.title')}
-            message={describeEntryTimes(range, localization)}
+            message={describeEntryTimes(localization, range)}
             confirmLabel={t('entryForm.split.confirm')}
             isConfirmDisabled={splitAt === null || error !== null}
             onConfirm={() => {

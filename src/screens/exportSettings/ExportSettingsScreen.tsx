@@ -32,38 +32,38 @@ export function ExportSettingsScreen(): ReactNode {
 
     return (
         <FormScreen
-            title={t('pay.exportSettings.title')}
+            title={t('exportSettings.title')}
             navigation="back"
             isDirty={isDirty}
             isSaveDisabled={!isDirty}
             onSave={saveSettings}
         >
             <TextField
-                label={t('pay.exportSettings.name')}
-                hint={t('pay.exportSettings.nameHint')}
+                label={t('exportSettings.name')}
+                hint={t('exportSettings.nameHint')}
                 value={nameText}
                 maxLength={MAX_EXPORT_NAME_LENGTH}
                 autoCapitalize="words"
                 autoComplete="name"
                 onChangeText={setNameText}
             />
-            <Section title={t('pay.exportSettings.contents')}>
+            <Section title={t('exportSettings.contents')}>
                 <SwitchRow
                     icon="map-marker-outline"
-                    title={t('pay.exportSettings.locations')}
-                    description={t('pay.exportSettings.locationsDescription')}
+                    title={t('exportSettings.locations')}
+                    description={t('exportSettings.locationsDescription')}
                     isOn={isLocationExported}
                     onChange={setIsLocationExported}
                 />
                 <SwitchRow
                     icon="cash"
-                    title={t('pay.exportSettings.amounts')}
-                    description={t('pay.exportSettings.amountsDescription')}
+                    title={t('exportSettings.amounts')}
+                    description={t('exportSettings.amountsDescription')}
                     isOn={isAmountExported}
                     onChange={setIsAmountExported}
                 />
             </Section>
-            <Caption>{t('pay.exportSettings.privateNotes')}</Caption>
+            <Caption>{t('exportSettings.privateNotes')}</Caption>
         </FormScreen>
     )
 }

@@ -18,7 +18,7 @@ export function DurationField({
     const { t, formatter } = useLocalization()
     const [isFocused, setIsFocused] = useState(false)
     const range = resolveManualRange(form)
-    // "1:" and "1:3" are on the way to "1:30", so unreadable text is an error only once the field is left.
+    // "1:" and "1:3" are prefixes of "1:30", so unparsable text is an error only after blur.
     const isUnreadable = !isFocused && parseDurationMinutes(form.durationText) === null
 
     return (

@@ -4,15 +4,14 @@ import { ActivityChips } from '../../components/ActivityChips'
 import { FormScreen } from '../../components/FormScreen'
 import { NoteFields } from '../../components/NoteFields'
 import { useLocalization } from '../../context/localization'
-import { listSelectableActivities } from '../../domain/entryEdit'
-import { formatDuration } from '../../domain/duration'
+import { listSelectableActivities } from '../../domain/activity'
+import { floorToMinute, formatDuration } from '../../domain/duration'
 import {
     getWorkedMs,
     resolveManualTimes,
     type ManualEntryForm,
     type ManualValidation,
 } from '../../domain/manualEntry'
-import { floorToMinute } from '../../domain/wallTimeInput'
 import { describeEntryTimeError } from '../../i18n/entryTimeError'
 import { useAppStore } from '../../store/appStore'
 import { useNow } from '../../store/useNow'
@@ -49,7 +48,7 @@ export function ManualEntryEditor({
     const workedMs = shownTimes ? getWorkedMs(shownTimes) : 0
 
     function describeResult(result: ManualValidation): string {
-        if (result.status === 'invalid') return describeEntryTimeError(result.error, localization)
+        if (result.status === 'invalid') return describeEntryTimeError(localization, result.error)
         if (result.status === 'invalidBreak')
             return t(`entryForm.break.errors.${result.error.kind}`)
         return t('entryForm.manual.saved', {

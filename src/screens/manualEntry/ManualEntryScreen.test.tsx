@@ -4,7 +4,7 @@ import { createTestContext, listAllEntries, type TestSetup } from '../../../test
 import { failWrites } from '../../../test/fakes/database'
 import { fillField } from '../../../test/fillField'
 import { pressButton } from '../../../test/pressButton'
-import { flushEffects, launchApp, renderApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
 
 async function renderFilledForm(date: string, start: string, end: string, setup: TestSetup = {}) {
@@ -111,7 +111,7 @@ describe('times', () => {
     it.each([
         ['2026-06-09', '09:00', '09:00', 'The end must be after the start'],
         ['2026-06-10', '16:00', '17:00', 'The start can’t be in the future'],
-        ['2026-06-09', '09:00', '', 'Enter a time'],
+        ['2026-06-09', '09:00', '', 'Type a time'],
         ['2025-11-01', '09:00', '08:30', 'A manual entry can last 24 hours at most'],
         [
             '2026-03-08',
@@ -241,7 +241,7 @@ describe('without an active activity', () => {
         await context.repository.runTransaction((transaction) =>
             transaction.activities.update(WORK_ID, { archived: true }),
         )
-        const app = await launchApp(context, '/entry/new')
+        const app = await renderWithContext(context, '/entry/new')
 
         await pressButton(app, 'Go to Activities')
 

@@ -1,9 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { loadManualEntry } from '../../actions/manualEntry'
-import { EmptyState } from '../../components/EmptyState'
-import { QueryView } from '../../components/QueryView'
-import { Screen } from '../../components/Screen'
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
 import { useLocalization } from '../../context/localization'
 import { useQuery } from '../../store/useQuery'
 import { ManualEntryEditor } from './ManualEntryEditor'
@@ -16,22 +14,21 @@ export function ManualEntryScreen(): ReactNode {
 
     if (query.data) return <ManualEntryEditor title={title} suggestedForm={query.data} />
     return (
-        <Screen title={title} navigation="close">
-            <QueryView query={query}>
-                {() => (
-                    <EmptyState
-                        icon="archive-outline"
-                        title={t('entryForm.manual.noActivityTitle')}
-                        message={t('entryForm.manual.noActivityMessage')}
-                        action={{
-                            label: t('entryForm.manual.noActivityAction'),
-                            onPress: () => {
-                                router.navigate('/activities')
-                            },
-                        }}
-                    />
-                )}
-            </QueryView>
-        </Screen>
+        <QueryFallbackScreen
+            title={title}
+            navigation="close"
+            query={query}
+            emptyState={{
+                icon: 'archive-outline',
+                title: t('entryForm.manual.noActivityTitle'),
+                message: t('entryForm.manual.noActivityMessage'),
+                action: {
+                    label: t('entryForm.manual.noActivityAction'),
+                    onPress: () => {
+                        router.navigate('/activities')
+                    },
+                },
+            }}
+        />
     )
 }

@@ -105,7 +105,7 @@ export function ManualTimeFields({
             <ClockChangeNotice {...startProps} />
             {form.endMode === 'endTime' && <ClockChangeNotice {...endProps} />}
             {error ? (
-                <Notice tone="error" message={describeEntryTimeError(error, localization)} />
+                <Notice tone="error" message={describeEntryTimeError(localization, error)} />
             ) : (
                 <EndNotices form={form} nowMs={nowMs} />
             )}

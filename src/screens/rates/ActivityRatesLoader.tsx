@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react'
 import { loadActivityRates, type ActivityRates } from '../../actions/payRates'
-import { EmptyState } from '../../components/EmptyState'
-import { ErrorState, LoadingState } from '../../components/QueryView'
-import { Screen } from '../../components/Screen'
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
 import { useLocalization } from '../../context/localization'
 import type { Activity } from '../../domain/types'
-import { useAppStore } from '../../store/appStore'
+import { useActivity } from '../../store/useActivity'
 import { useQuery } from '../../store/useQuery'
 
 interface ActivityRatesLoaderProps {
@@ -19,22 +17,21 @@ export function ActivityRatesLoader({
     children,
 }: Readonly<ActivityRatesLoaderProps>): ReactNode {
     const { t } = useLocalization()
-    const activity = useAppStore((state) => state.activities.find(({ id }) => id === activityId))
+    const activity = useActivity(activityId)
     const query = useQuery(loadActivityRates, { activityId })
 
     return activity && query.status === 'ready' ? (
         <>{children(activity, query.data)}</>
     ) : (
-        <Screen title={t('pay.title')} navigation="back">
-            {query.status === 'loading' && <LoadingState />}
-            {query.status === 'error' && <ErrorState onRetry={query.retry} />}
-            {query.status === 'ready' && (
-                <EmptyState
-                    icon="help-circle-outline"
-                    title={t('pay.missingActivityTitle')}
-                    message={t('pay.missingActivityMessage')}
-                />
-            )}
-        </Screen>
+        <QueryFallbackScreen
+            title={t('pay.title')}
+            navigation="back"
+            query={query}
+            emptyState={{
+                icon: 'help-circle-outline',
+                title: t('activities.missing'),
+                message: t('pay.missingActivityMessage'),
+            }}
+        />
     )
 }

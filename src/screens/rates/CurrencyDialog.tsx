@@ -6,10 +6,14 @@ import { ConfirmDialog } from '../../components/ConfirmDialog'
 import { Notice } from '../../components/Notice'
 import { TextField } from '../../components/TextField'
 import { useLocalization } from '../../context/localization'
-import { getCurrencyDecimals, isCurrencyCode, rescaleMinorUnits } from '../../domain/money'
+import {
+    getCurrencyDecimals,
+    isCurrencyCode,
+    isRoundedByRescale,
+    rescaleMinorUnits,
+} from '../../domain/money'
 import type { PayRate } from '../../domain/types'
 import type { Formatter } from '../../i18n/formatter'
-import { formatMoney } from '../../i18n/money'
 import { useAppStore } from '../../store/appStore'
 import { useRunAction } from '../../store/useRunAction'
 import { SPACING } from '../../theme/tokens'
@@ -31,12 +35,11 @@ function listRoundedRates(
     fromCode: string,
     toCode: string,
 ): string[] {
-    const droppedDecimals = Math.max(0, getCurrencyDecimals(fromCode) - getCurrencyDecimals(toCode))
     return [...new Set(rates.map((rate) => rate.hourlyRateMinorUnits))]
-        .filter((minorUnits) => minorUnits % 10 ** droppedDecimals !== 0)
+        .filter((minorUnits) => isRoundedByRescale(minorUnits, fromCode, toCode))
         .map((minorUnits) => {
             const newUnits = rescaleMinorUnits(minorUnits, fromCode, toCode)
-            return `${formatMoney(formatter, minorUnits, fromCode)} → ${formatMoney(formatter, newUnits, toCode)}`
+            return `${formatter.formatMoney(minorUnits, fromCode)} → ${formatter.formatMoney(newUnits, toCode)}`
         })
 }
 
@@ -78,7 +81,7 @@ export function CurrencyDialog({ rates, onDismiss }: Readonly<CurrencyDialogProp
                 hint={
                     isValid
                         ? t('pay.currency.example', {
-                              amount: formatMoney(formatter, exampleUnits, currencyCode),
+                              amount: formatter.formatMoney(exampleUnits, currencyCode),
                           })
                         : t('pay.currency.codeError')
                 }

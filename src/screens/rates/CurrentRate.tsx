@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useLocalization } from '../../context/localization'
 import type { PayRate } from '../../domain/types'
-import { formatMoney } from '../../i18n/money'
 import { useAppStore } from '../../store/appStore'
 import { useAppTheme } from '../../theme/theme'
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
@@ -20,7 +19,7 @@ export function CurrentRate({ rate }: Readonly<{ rate: PayRate | undefined }>): 
             <Text variant="displayMedium" maxFontSizeMultiplier={1.2} style={styles.amount}>
                 {minorUnits === 0
                     ? t('pay.unpaid')
-                    : formatMoney(formatter, minorUnits, currencyCode)}
+                    : formatter.formatMoney(minorUnits, currencyCode)}
             </Text>
             {minorUnits > 0 && (
                 <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>

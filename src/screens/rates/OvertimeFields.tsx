@@ -64,7 +64,7 @@ export function OvertimeFields({
                     </View>
                 )}
             </Section>
-            <Caption>{t('pay.form.oneJob')}</Caption>
+            <Caption>{t('pay.form.overtimeScopeHint')}</Caption>
         </>
     )
 }

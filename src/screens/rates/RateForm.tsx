@@ -33,7 +33,7 @@ export function RateForm({
     const runAction = useRunAction()
     const today = useAppStore((state) => state.today)
     const currencyCode = useAppStore((state) => state.settings.currencyCode)
-    const decimalSeparator = formatter.formatNumber(0.5).includes(',') ? ',' : '.'
+    const decimalSeparator = formatter.getDecimalSeparator()
 
     // Kept from the first render, because saving or deleting changes `rates` while the screen closes.
     const [editedRate] = useState(rates.find((rate) => rate.effectiveDate === effectiveDate))
@@ -66,7 +66,7 @@ export function RateForm({
         if (parsedDraft.status === 'invalid') return false
         const rate = { activityId: activity.id, ...parsedDraft.terms }
         const { isSuccess } = await runAction((context) =>
-            savePayRate(context, { rate, editedDate: editedRate?.effectiveDate }),
+            savePayRate(context, { rate, replacedDate: editedRate?.effectiveDate ?? null }),
         )
         return isSuccess
     }

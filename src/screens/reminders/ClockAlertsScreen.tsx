@@ -1,8 +1,7 @@
-import { useState, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { updateClockAlerts } from '../../actions/reminders'
-import { ChoiceDialog } from '../../components/ChoiceDialog'
+import { ChoiceRow } from '../../components/ChoiceRow'
 import type { IconName } from '../../components/iconName'
-import { ListRow } from '../../components/ListRow'
 import { Screen } from '../../components/Screen'
 import { Caption, Section } from '../../components/Section'
 import { SwitchRow } from '../../components/SwitchRow'
@@ -32,38 +31,26 @@ function DurationRow({
     minutes,
     onChange,
 }: Readonly<DurationRowProps>): ReactNode {
-    const { t } = useLocalization()
-    const [isChoosing, setIsChoosing] = useState(false)
+    const localization = useLocalization()
 
     function formatOption(value: number | null): string {
-        return value === null ? t('common.off') : formatAlertMinutes(value, t)
+        return value === null
+            ? localization.t('common.off')
+            : formatAlertMinutes(localization, value)
     }
 
     return (
-        <>
-            <ListRow
-                icon={icon}
-                title={title}
-                description={formatOption(minutes)}
-                onPress={() => {
-                    setIsChoosing(true)
-                }}
-            />
-            {isChoosing && (
-                <ChoiceDialog
-                    title={title}
-                    choices={[null, ...optionMinutes].map((value) => ({
-                        value,
-                        label: formatOption(value),
-                    }))}
-                    value={minutes}
-                    onChoose={onChange}
-                    onDismiss={() => {
-                        setIsChoosing(false)
-                    }}
-                />
-            )}
-        </>
+        <ChoiceRow
+            icon={icon}
+            title={title}
+            choices={[null, ...optionMinutes].map((value) => ({
+                value,
+                label: formatOption(value),
+            }))}
+            value={minutes}
+            fallbackLabel={formatOption(minutes)}
+            onChoose={onChange}
+        />
     )
 }
 

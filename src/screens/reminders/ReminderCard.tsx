@@ -62,7 +62,7 @@ export function ReminderCard({
     const kindText = t(`common.${kind}`)
     const deliveryText = t(`reminders.delivery.${delivery}`)
     const nextFireText =
-        enabled && !hasSchedulingFailed ? describeNextFire(reminder, nowMs, localization) : ''
+        enabled && !hasSchedulingFailed ? describeNextFire(localization, reminder, nowMs) : ''
     const weekdayNames = weekdays.map((weekday) => formatter.formatWeekday(weekday, 'long'))
     const color = enabled ? colors.onSurface : colors.onSurfaceVariant
 
@@ -75,7 +75,7 @@ export function ReminderCard({
                     .join(', ')}
                 accessibilityHint={t('reminders.editHint')}
                 onPress={() => {
-                    router.push(`/reminder/${encodeURIComponent(id)}`)
+                    router.navigate({ pathname: '/reminder/[id]', params: { id } })
                 }}
             >
                 <View style={styles.content}>

@@ -51,8 +51,8 @@ export function ReminderForm({ reminder }: Readonly<{ reminder: Reminder | null 
         const { result } = await runAction((context) =>
             saveReminder(context, { id: reminder?.id ?? null, fields }),
         )
-        if (result?.kind === 'limitExceeded') setLimitRefusal(result)
-        if (result?.kind !== 'saved') return false
+        if (result?.status === 'limitExceeded') setLimitRefusal(result)
+        if (result?.status !== 'saved') return false
         if (isEnabled) await requestPermission(requestNotificationPermission)
         return true
     }

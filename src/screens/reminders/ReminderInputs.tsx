@@ -8,7 +8,7 @@ import { TimeField } from '../../components/TimeField'
 import { useLocalization } from '../../context/localization'
 import { MAX_REMINDER_LABEL_LENGTH } from '../../domain/limits'
 import { findReminderFieldError, type ReminderFields } from '../../domain/reminder'
-import type { TimeOfDay } from '../../domain/types'
+import { REMINDER_DELIVERIES, REMINDER_KINDS, type TimeOfDay } from '../../domain/types'
 import { useNow } from '../../store/useNow'
 import { describeNextFire } from './describeNextFire'
 import { WeekdayPicker } from './Weekdays'
@@ -24,9 +24,6 @@ interface ReminderInputsProps {
     onChange: (changes: Partial<ReminderDraft>) => void
 }
 
-const KINDS = ['clockIn', 'clockOut'] as const
-const DELIVERIES = ['notification', 'alarm'] as const
-
 export function ReminderInputs({
     draft,
     isEnabled,
@@ -41,7 +38,7 @@ export function ReminderInputs({
         if (!isEnabled) return t('reminders.editor.isOff')
         if (draft.time === null) return t('reminders.editor.timeRequired')
         if (error === 'noWeekday') return t('reminders.next.never')
-        return describeNextFire({ ...draft.time, weekdays: draft.weekdays }, nowMs, localization)
+        return describeNextFire(localization, { ...draft.time, weekdays: draft.weekdays }, nowMs)
     }
 
     return (
@@ -86,7 +83,10 @@ export function ReminderInputs({
                 <SectionHeader title={t('reminders.editor.kind')} />
                 <Segments
                     label={t('reminders.editor.kind')}
-                    options={KINDS.map((value) => ({ value, label: t(`common.${value}`) }))}
+                    options={REMINDER_KINDS.map((value) => ({
+                        value,
+                        label: t(`common.${value}`),
+                    }))}
                     value={draft.kind}
                     onChange={(kind) => {
                         onChange({ kind })
@@ -97,7 +97,7 @@ export function ReminderInputs({
                 <SectionHeader title={t('reminders.editor.delivery')} />
                 <Segments
                     label={t('reminders.editor.delivery')}
-                    options={DELIVERIES.map((value) => ({
+                    options={REMINDER_DELIVERIES.map((value) => ({
                         value,
                         label: t(`reminders.delivery.${value}`),
                     }))}

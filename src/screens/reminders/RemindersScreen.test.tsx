@@ -8,7 +8,7 @@ import {
     createPermittedContext,
     listScheduledIds,
 } from '../../../test/notifications'
-import { flushEffects, launchApp, renderApp, type TestApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, renderApp, type TestApp } from '../../../test/renderApp'
 import type { SchedulerPermissions } from '../../services/scheduler'
 
 const MORNING = buildReminder({ id: 'morning', weekdays: [1, 4], delivery: 'alarm' })
@@ -22,7 +22,7 @@ async function pressControl(app: TestApp, role: string, name: string | RegExp) {
 async function launchWithPermissions(permissions: Partial<SchedulerPermissions>) {
     const context = await createPermittedContext({ reminders: [MORNING] })
     Object.assign(context.services.scheduler.permissions, permissions)
-    return launchApp(context, '/reminders')
+    return renderWithContext(context, '/reminders')
 }
 
 describe('list', () => {
@@ -84,7 +84,7 @@ describe('list', () => {
         const context = await createPermittedContext({ reminders: [MORNING] })
         failSchedulerCall(context, 'schedule morning.4')
 
-        await launchApp(context, '/reminders')
+        await renderWithContext(context, '/reminders')
 
         expect(screen.getByText(/A reminder or notification couldn’t be set/)).toBeOnTheScreen()
         expect(screen.getByText(/didn’t accept this reminder/)).toBeOnTheScreen()
@@ -93,7 +93,7 @@ describe('list', () => {
     it('schedules a failed reminder on Try again', async () => {
         const context = await createPermittedContext({ reminders: [MORNING] })
         failSchedulerCall(context, 'schedule morning.4')
-        const app = await launchApp(context, '/reminders')
+        const app = await renderWithContext(context, '/reminders')
         app.services.scheduler.onCall = null
 
         await pressControl(app, 'button', 'Try again')
@@ -136,7 +136,7 @@ describe('permission banner', () => {
 
 describe('editor', () => {
     async function openEditor(context: TestContext, name: string | RegExp) {
-        const app = await launchApp(context, '/reminders')
+        const app = await renderWithContext(context, '/reminders')
         await pressControl(app, 'button', name)
         return app
     }
@@ -180,7 +180,7 @@ describe('editor', () => {
 
         await pressControl(app, 'checkbox', 'Monday')
 
-        expect(screen.getByText('Pick at least one day.')).toBeOnTheScreen()
+        expect(screen.getByText('Pick at least one day')).toBeOnTheScreen()
         expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
     })
 
@@ -233,7 +233,9 @@ describe('editor', () => {
     it('explains a link to a deleted reminder', async () => {
         await renderApp({ url: '/reminder/deleted' })
 
-        expect(screen.getByRole('heading', { name: 'This reminder is gone' })).toBeOnTheScreen()
+        expect(
+            screen.getByRole('heading', { name: 'This reminder no longer exists' }),
+        ).toBeOnTheScreen()
     })
 })
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { loadReminders, type ReminderListItem } from '../../actions/reminders'
 import { EmptyState } from '../../components/EmptyState'
 import { Fab } from '../../components/Fab'
-import { ListRow } from '../../components/ListRow'
+import { LinkRow } from '../../components/LinkRow'
 import { QueryView } from '../../components/QueryView'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
@@ -35,14 +35,11 @@ function ReminderList({ items }: Readonly<{ items: ReminderListItem[] }>): React
                 <ReminderCard key={item.reminder.id} {...item} nowMs={nowMs} />
             ))}
             <Section>
-                <ListRow
+                <LinkRow
                     icon="timer-alert-outline"
                     title={t('reminders.alerts.title')}
                     description={t('reminders.alerts.summary')}
-                    hasChevron
-                    onPress={() => {
-                        router.push('/clock-alerts')
-                    }}
+                    href="/clock-alerts"
                 />
             </Section>
         </>
@@ -55,12 +52,12 @@ export function RemindersScreen(): ReactNode {
 
     return (
         <Screen
-            title={t('reminders.title')}
+            title={t('common.tabs.reminders')}
             fab={
                 <Fab
                     label={t('reminders.add')}
                     onPress={() => {
-                        router.push('/reminder/new')
+                        router.navigate('/reminder/new')
                     }}
                 />
             }

@@ -4,9 +4,9 @@ import type { Localization } from '../../i18n/localization'
 
 /** `Next: tomorrow at 08:30` */
 export function describeNextFire(
+    { t, formatter }: Localization,
     weeklyTime: WeeklyTime,
     nowMs: number,
-    { t, formatter }: Localization,
 ): string {
     const fireAt = getNextFireAt(weeklyTime, nowMs)
     const fireDate = getLocalDate(fireAt)

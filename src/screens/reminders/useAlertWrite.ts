@@ -20,10 +20,10 @@ export function useAlertWrite(): WriteAlert {
 
     return async (action, { isEnabling }) => {
         const { result } = await runAction(action)
-        if (result?.kind === 'limitExceeded') {
+        if (result?.status === 'limitExceeded') {
             showToast({ message: t('reminders.limitExceeded', { ...result }) })
         }
-        if (result?.kind === 'saved' && isEnabling) {
+        if (result?.status === 'saved' && isEnabling) {
             await requestPermission(requestNotificationPermission)
         }
     }

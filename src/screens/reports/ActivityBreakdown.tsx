@@ -8,7 +8,6 @@ import { formatDuration, formatMinutes } from '../../domain/duration'
 import type { Pay, PayReport } from '../../domain/pay'
 import type { Report } from '../../domain/report'
 import type { Activity } from '../../domain/types'
-import { formatMoney } from '../../i18n/money'
 import { useAppStore } from '../../store/appStore'
 import { useAppTheme } from '../../theme/theme'
 import { RADIUS, SPACING, TABULAR_DIGITS } from '../../theme/tokens'
@@ -27,7 +26,7 @@ function BreakdownRow({ activity, minutes, share, pay }: Readonly<BreakdownRowPr
     const currencyCode = useAppStore((state) => state.settings.currencyCode)
     const secondaryStyle = [TABULAR_DIGITS, { color: colors.onSurfaceVariant }]
 
-    const payParts = pay ? [formatMoney(formatter, pay.amountMinorUnits, currencyCode)] : []
+    const payParts = pay ? [formatter.formatMoney(pay.amountMinorUnits, currencyCode)] : []
     if (pay && pay.overtimeMs > 0)
         payParts.push(t('reports.overtimeDuration', { duration: formatDuration(pay.overtimeMs) }))
 

@@ -104,7 +104,7 @@ export function BarChart({ period, bars, activityIds }: Readonly<BarChartProps>)
                     </Text>
                     <Button
                         variant="text"
-                        label={t('reports.viewEntries')}
+                        label={t('common.viewEntries')}
                         isDisabled={selectedBar.msByActivityId.size === 0}
                         onPress={() => {
                             router.navigate({

@@ -16,7 +16,7 @@ export function CustomRangeDialog({
         endDate: period.endDate,
     })
 
-    // Moving one end past the other takes the other along, so the range is always valid.
+    // Moving one end past the other sets both to that date, so the range is always valid.
     return (
         <ConfirmDialog
             title={t('reports.range.open')}

@@ -84,6 +84,6 @@ describe('failures', () => {
 
         await pressButton(app, 'Share notes')
 
-        expect(screen.getByText('Couldn’t share the notes, try again')).toBeOnTheScreen()
+        expect(screen.getByText('Couldn’t share the notes. Try again.')).toBeOnTheScreen()
     })
 })

@@ -12,8 +12,8 @@ import { useRunAction } from '../../store/useRunAction'
 import { SPACING } from '../../theme/tokens'
 
 const SHARE_ACTIONS = {
-    notes: { share: sharePeriodNotes, failureKey: 'pay.shareFailed' },
-    workbook: { share: exportPeriod, failureKey: 'pay.exportFailed' },
+    notes: { share: sharePeriodNotes, failureKey: 'reports.shareFailed' },
+    workbook: { share: exportPeriod, failureKey: 'reports.exportFailed' },
 } as const
 
 const MIN_WIDTH_FOR_ICONS = 360
@@ -36,7 +36,7 @@ export function ReportActions({
     const { width, fontScale } = useWindowDimensions()
     const hasRoomForIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS
     const isOverLimit = entryCount > MAX_EXPORT_ENTRY_COUNT
-    const limitMessage = t('pay.tooManyEntries', {
+    const limitMessage = t('reports.tooManyEntries', {
         limit: formatter.formatNumber(MAX_EXPORT_ENTRY_COUNT),
     })
     // After a failed query the button stays enabled, so that a tap tries again.
@@ -53,7 +53,7 @@ export function ReportActions({
         )
         isRunningRef.current = false
         setRunningKind(null)
-        if (result?.status === 'empty') showToast({ message: t('pay.nothingToShare') })
+        if (result?.status === 'empty') showToast({ message: t('reports.nothingToShare') })
         if (result?.status === 'tooManyEntries') showToast({ message: limitMessage })
     }
 
@@ -64,7 +64,7 @@ export function ReportActions({
                 <Button
                     variant="tonal"
                     icon={hasRoomForIcons ? 'share-variant-outline' : undefined}
-                    label={t('pay.shareNotes')}
+                    label={t('reports.shareNotes')}
                     isDisabled={entryCount === 0 || !mayHaveNotes || runningKind === 'workbook'}
                     isBusy={runningKind === 'notes'}
                     style={styles.button}
@@ -72,7 +72,7 @@ export function ReportActions({
                 />
                 <Button
                     icon={hasRoomForIcons ? 'file-table-outline' : undefined}
-                    label={t('pay.export')}
+                    label={t('reports.export')}
                     isDisabled={entryCount === 0 || isOverLimit || runningKind === 'notes'}
                     isBusy={runningKind === 'workbook'}
                     style={styles.button}

@@ -6,7 +6,6 @@ import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { formatDuration, formatSignedDuration, MINUTE_MS } from '../../domain/duration'
 import { getAveragePerWorkedDayMs } from '../../domain/reportSubtotals'
-import { formatMoney } from '../../i18n/money'
 import { useAppStore } from '../../store/appStore'
 import { SPACING } from '../../theme/tokens'
 
@@ -25,7 +24,7 @@ export function ReportFigures({
                     <Figure
                         style={hasOvertime ? styles.half : styles.whole}
                         label={t('reports.earnings')}
-                        value={formatMoney(formatter, pay.amountMinorUnits, currencyCode)}
+                        value={formatter.formatMoney(pay.amountMinorUnits, currencyCode)}
                     />
                 )}
                 {pay && hasOvertime && (

@@ -4,6 +4,7 @@ import { Text } from 'react-native-paper'
 import { useLocalization } from '../../context/localization'
 import { formatMinutes } from '../../domain/duration'
 import type { Report } from '../../domain/report'
+import { buildCountParameters } from '../../i18n/countParameters'
 import { useAppTheme } from '../../theme/theme'
 import { SPACING, TABULAR_DIGITS } from '../../theme/tokens'
 
@@ -43,7 +44,7 @@ export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode
                     </Text>
                 )}
                 <Text variant="bodyMedium" style={secondaryStyle}>
-                    {t('common.entryCount', { count: report.entryCount })}
+                    {t('common.entryCount', buildCountParameters(formatter, report.entryCount))}
                 </Text>
             </View>
         </View>

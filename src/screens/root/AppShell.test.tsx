@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
 import { createTestContext } from '../../../test/context'
-import { launchApp, renderApp } from '../../../test/renderApp'
+import { renderWithContext, renderApp } from '../../../test/renderApp'
 
 describe('launch', () => {
     it('hides the splash screen once the database is open', async () => {
@@ -13,7 +13,7 @@ describe('launch', () => {
         const context = await createTestContext()
         await context.services.database.execAsync('PRAGMA user_version = 99')
 
-        await launchApp(context)
+        await renderWithContext(context)
 
         expect(
             screen.getByRole('heading', { name: 'Update Hourmark to continue' }),
@@ -25,7 +25,7 @@ describe('launch', () => {
         context.services.database.onStatement = () => {
             throw new Error('file is not a database')
         }
-        const app = await launchApp(context)
+        const app = await renderWithContext(context)
         context.services.database.onStatement = null
 
         await app.user.press(screen.getByRole('button', { name: 'Try again' }))

@@ -3,7 +3,7 @@ import { buildEntry, buildReminder } from '../../../test/builders'
 import { listAllEntries, type TestSetup } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
 import { createPermittedContext } from '../../../test/notifications'
-import { flushEffects, launchApp, type TestApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, type TestApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
 import { syncDevice } from '../../actions/deviceSync'
 import type { NotificationButton } from '../../domain/notification'
@@ -39,9 +39,9 @@ async function tapNotification(
     if (appState === 'cold start') {
         await syncDevice(context)
         const response = deliverAndTap()
-        return { app: await launchApp(context), response }
+        return { app: await renderWithContext(context), response }
     }
-    const app = await launchApp(context, '/reminders')
+    const app = await renderWithContext(context, '/reminders')
     const response = await act(() => {
         if (appState === 'foreground') return deliverAndTap()
         services.lifecycle.emit('background')
@@ -193,7 +193,7 @@ describe('a plain tap', () => {
     })
 
     it('leaves a stacked screen for Clock', async () => {
-        const app = await launchApp(
+        const app = await renderWithContext(
             await createPermittedContext({ entries: [OPEN_ENTRY] }),
             '/reminders',
         )
@@ -205,7 +205,7 @@ describe('a plain tap', () => {
     })
 
     it('opens Clock although the storage is full', async () => {
-        const app = await launchApp(
+        const app = await renderWithContext(
             await createPermittedContext({ entries: [OPEN_ENTRY] }),
             '/reminders',
         )
@@ -245,14 +245,14 @@ describe('one event delivered twice', () => {
         await app.quit()
         app.services.scheduler.emit(response)
 
-        await launchApp(app)
+        await renderWithContext(app)
 
         expect(await listAllEntries(app)).toMatchObject([{ status: 'closed' }])
     })
 })
 
 it('says why the reminder of a deleted source is not snoozed', async () => {
-    const app = await launchApp(await createPermittedContext())
+    const app = await renderWithContext(await createPermittedContext())
     const response = {
         notificationId: 'gone.3',
         sourceId: 'gone',

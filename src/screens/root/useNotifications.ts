@@ -21,9 +21,9 @@ function useResponseHandler(): (response: NotificationResponse) => Promise<void>
         if (result === undefined) return
         showToast({
             message:
-                result.kind === 'snoozed'
+                result.status === 'snoozed'
                     ? t('reminders.snooze.snoozed', { time: formatter.formatTime(result.fireAt) })
-                    : t(`reminders.snooze.${result.kind}`),
+                    : t(`reminders.snooze.${result.status}`),
         })
     }
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
 import { createTestContext, listAllEntries } from '../../../test/context'
-import { flushEffects, launchApp, renderApp } from '../../../test/renderApp'
+import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
 import {
     loadAutomationToken,
     resetAutomationToken,
@@ -86,7 +86,7 @@ describe('a quick action', () => {
         await app.quit()
         app.services.quickActions.emit(app.services.quickActions.published[0])
 
-        await launchApp(app)
+        await renderWithContext(app)
 
         expect(await app.repository.entries.getOpen()).toMatchObject({ activityId: WORK_ID })
     })
@@ -149,7 +149,7 @@ describe('an automation link', () => {
         })
         context.services.incomingLinks.emit(getLink(path))
 
-        await launchApp(context)
+        await renderWithContext(context)
 
         expect(await listStatuses(context)).toEqual(expectedStatuses)
     })
@@ -162,7 +162,7 @@ describe('an automation link', () => {
         const { context, getLink } = await createContextWithLinks({
             entries: entries.map(buildEntry),
         })
-        const app = await launchApp(context)
+        const app = await renderWithContext(context)
 
         await openLink(app, getLink(path))
 
@@ -174,7 +174,7 @@ describe('an automation link', () => {
         [6000, 'closed'],
     ])('toggled again after %i ms leaves the entry %s', async (delayMs, expectedStatus) => {
         const { context, getLink } = await createContextWithLinks()
-        const app = await launchApp(context)
+        const app = await renderWithContext(context)
         await openLink(app, getLink('toggle'))
         await app.advanceTime(delayMs)
 
@@ -190,7 +190,7 @@ describe('an automation link', () => {
         'hourmark://entries',
     ])('%s changes nothing', async (url) => {
         const { context } = await createContextWithLinks()
-        const app = await launchApp(context)
+        const app = await renderWithContext(context)
 
         await openLink(app, url)
 
@@ -203,7 +203,7 @@ describe('an automation link', () => {
     ])('says why it does nothing after the links are %s', async (_change, changeLinks) => {
         const { context, getLink } = await createContextWithLinks()
         await changeLinks(context)
-        const app = await launchApp(context)
+        const app = await renderWithContext(context)
 
         await openLink(app, getLink('in'))
 

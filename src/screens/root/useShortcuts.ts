@@ -25,9 +25,9 @@ export function useShortcuts(): void {
 
     // The router opens Clock for these links: see redirectSystemPath.
     async function handleLink(url: string): Promise<void> {
-        const { result: verdict } = await runAction(() => claimAutomationLink(context, url))
-        if (verdict?.kind === 'accepted') await runClockCommand({ kind: verdict.command })
-        if (verdict?.kind === 'unauthorized') showToast({ message: t('automation.unauthorized') })
+        const { result } = await runAction(() => claimAutomationLink(context, url))
+        if (result?.status === 'accepted') await runClockCommand({ kind: result.command })
+        if (result?.status === 'unauthorized') showToast({ message: t('automation.unauthorized') })
     }
 
     const onQuickAction = useEffectEvent((event: QuickActionEvent) => void handleQuickAction(event))

@@ -1,7 +1,6 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { loadBackupStatus } from '../../actions/backupState'
-import { ListRow } from '../../components/ListRow'
+import { LinkRow } from '../../components/LinkRow'
 import { useLocalization } from '../../context/localization'
 import { useAppStore } from '../../store/appStore'
 import { useQuery } from '../../store/useQuery'
@@ -16,15 +15,12 @@ export function BackupRow(): ReactNode {
     const lastBackupText = status && describeLastBackup(localization, status.lastBackupAt, today)
 
     return (
-        <ListRow
-            hasChevron
+        <LinkRow
             icon="content-save-outline"
             title={t('backup.title')}
             description={hasFailed ? t('backup.automatic.failed') : lastBackupText}
             hasError={hasFailed}
-            onPress={() => {
-                router.push('/backup')
-            }}
+            href="/backup"
         />
     )
 }

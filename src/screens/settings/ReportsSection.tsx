@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react'
 import { updateSettings } from '../../actions/settings'
 import { DatePicker } from '../../components/DatePicker'
+import { LinkRow } from '../../components/LinkRow'
 import { ListRow } from '../../components/ListRow'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { ROUNDING_OPTIONS } from '../../domain/types'
 import { useAppStore } from '../../store/appStore'
 import { useRunAction } from '../../store/useRunAction'
-import { LinkRow } from './LinkRow'
 import { SettingChoiceRow } from './SettingChoiceRow'
 
 function BiweeklyAnchorRow(): ReactNode {
@@ -73,7 +73,7 @@ export function ReportsSection(): ReactNode {
             <LinkRow
                 href="/export-settings"
                 icon="file-table-outline"
-                title={t('pay.exportSettings.title')}
+                title={t('exportSettings.title')}
                 description={t('settings.exportSettings')}
             />
         </Section>

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native'
 import { failWrites } from '../../../test/fakes/database'
 import { flushEffects, renderApp } from '../../../test/renderApp'
 
-async function choose(app, rowName, choiceName) {
+async function selectChoice(app, rowName, choiceName) {
     await app.user.press(screen.getByRole('button', { name: rowName }))
     await app.user.press(screen.getByRole('radio', { name: choiceName }))
     await flushEffects()
@@ -22,7 +22,7 @@ describe('SettingsScreen', () => {
     ])('stores %s as "%s"', async (rowName, choiceName, expectedSettings) => {
         const app = await renderApp({ url: '/settings' })
 
-        await choose(app, rowName, choiceName)
+        await selectChoice(app, rowName, choiceName)
 
         expect(await app.repository.settings.get()).toMatchObject(expectedSettings)
     })
@@ -30,7 +30,7 @@ describe('SettingsScreen', () => {
     it('switches to German at once', async () => {
         const app = await renderApp({ url: '/settings' })
 
-        await choose(app, /^Language/, 'Deutsch')
+        await selectChoice(app, /^Language/, 'Deutsch')
 
         expect(screen.getByRole('button', { name: 'Sprache, Deutsch' })).toBeOnTheScreen()
     })
@@ -39,7 +39,7 @@ describe('SettingsScreen', () => {
         const app = await renderApp({ url: '/settings' })
         failWrites(app.services.database, 'disk I/O error')
 
-        await choose(app, /^Rounding/, 'Nearest 6 min')
+        await selectChoice(app, /^Rounding/, 'Nearest 6 min')
 
         expect(screen.getByRole('alert')).toHaveTextContent(
             'Couldn’t save, so nothing was changed. Try again.',

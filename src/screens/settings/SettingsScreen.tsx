@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react'
+import { LinkRow } from '../../components/LinkRow'
 import { Screen } from '../../components/Screen'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { AppearanceSection } from './AppearanceSection'
 import { BackupRow } from './BackupRow'
-import { LinkRow } from './LinkRow'
 import { ReportsSection } from './ReportsSection'
 import { TrackingSection } from './TrackingSection'
 

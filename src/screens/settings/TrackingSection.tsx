@@ -1,15 +1,16 @@
 import type { ReactNode } from 'react'
 import { loadDailyTargets } from '../../actions/dailyTarget'
 import { setLocationEnabled } from '../../actions/locationSetting'
+import { LinkRow } from '../../components/LinkRow'
 import { Section } from '../../components/Section'
 import { SwitchRow } from '../../components/SwitchRow'
 import { useLocalization } from '../../context/localization'
+import { listActiveActivities } from '../../domain/activity'
 import { formatMinutes } from '../../domain/duration'
 import { getTargetMinutes } from '../../domain/target'
 import { useAppStore } from '../../store/appStore'
 import { useQuery } from '../../store/useQuery'
 import { useRunAction } from '../../store/useRunAction'
-import { LinkRow } from './LinkRow'
 
 function LocationRow(): ReactNode {
     const { t } = useLocalization()
@@ -19,7 +20,7 @@ function LocationRow(): ReactNode {
 
     async function changeSetting(isOn: boolean): Promise<void> {
         const { result } = await runAction((context) => setLocationEnabled(context, isOn))
-        if (!result?.isDenied) return
+        if (result?.status !== 'denied') return
         showToast({
             message: t('settings.location.denied'),
             action: {
@@ -49,7 +50,7 @@ function TargetRow(): ReactNode {
     const description =
         targetMinutes === null
             ? t('common.off')
-            : t('settings.dailyTarget', { duration: formatMinutes(targetMinutes) })
+            : t('target.perDay', { duration: formatMinutes(targetMinutes) })
 
     // A blank line keeps the row's height while the targets load.
     return (
@@ -64,9 +65,7 @@ function TargetRow(): ReactNode {
 
 export function TrackingSection(): ReactNode {
     const { t } = useLocalization()
-    const activeCount = useAppStore(
-        (state) => state.activities.filter((activity) => !activity.archived).length,
-    )
+    const activeCount = useAppStore((state) => listActiveActivities(state.activities).length)
     return (
         <Section title={t('settings.sections.tracking')}>
             <LinkRow

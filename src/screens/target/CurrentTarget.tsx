@@ -30,7 +30,10 @@ export function CurrentTarget({
         <>
             <Section isPadded>
                 <View style={styles.figures}>
-                    <Figure label={t('target.aDay')} value={formatMinutes(targetMinutes)} />
+                    <Figure
+                        label={t('target.perWorkingDay')}
+                        value={formatMinutes(targetMinutes)}
+                    />
                     <BalanceFigure />
                 </View>
             </Section>

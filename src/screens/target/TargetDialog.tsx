@@ -63,7 +63,7 @@ export function TargetDialog({
                 hint={
                     targetMinutes === null
                         ? undefined
-                        : t('target.historyValue', { duration: formatMinutes(targetMinutes) })
+                        : t('target.perDay', { duration: formatMinutes(targetMinutes) })
                 }
                 keyboardType="numbers-and-punctuation"
                 selectTextOnFocus

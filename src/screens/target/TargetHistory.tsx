@@ -36,7 +36,7 @@ function HistoryRow({
                 title={
                     isOff
                         ? t('common.off')
-                        : t('target.historyValue', {
+                        : t('target.perDay', {
                               duration: formatMinutes(target.targetMinutes),
                           })
                 }

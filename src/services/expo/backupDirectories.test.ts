@@ -42,7 +42,7 @@ describe('pickDirectory', () => {
 
     it('returns null when the user cancels', async () => {
         Directory.pickDirectoryAsync.mockRejectedValue(
-            Object.assign(new Error('Cancelled'), { code: 'ERR_PICKER_CANCELLED' }),
+            Object.assign(new Error('Canceled'), { code: 'ERR_PICKER_CANCELLED' }),
         )
 
         expect(await createExpoBackupDirectories().pickDirectory()).toBeNull()

@@ -10,7 +10,7 @@ function getSystemPalette(scheme: ColorScheme): Palette | null {
     const compose = require('@expo/ui/jetpack-compose') as typeof JetpackCompose
     if (!compose.isDynamicColorAvailable) return null
 
-    // The library returns opaque colours as `#RRGGBBAA`.
+    // The library returns opaque colors as `#RRGGBBAA`.
     const roles = Object.entries(compose.getMaterialColors({ scheme })).map(([role, color]) => [
         role,
         color.slice(0, '#RRGGBB'.length),

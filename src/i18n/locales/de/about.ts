@@ -6,7 +6,7 @@ export const about: Translation<typeof english> = {
     appName: 'Hourmark',
     version: 'Version {{version}}',
     dataTitle: 'Deine Daten',
-    storedTitle: 'Auf diesem Gerät gespeichert',
+    storedTitle: 'Auf diesem Telefon gespeichert',
     storedText:
         'Deine Einträge, Notizen, Tätigkeiten, Stundensätze, Erinnerungen und Einstellungen. Es gibt kein Konto, keinen Server und kein Tracking.',
     locationTitle: 'Standort nur auf Wunsch',
@@ -14,11 +14,11 @@ export const about: Translation<typeof english> = {
     sharingTitle: 'Du entscheidest, was du teilst',
     sharingText:
         'Exporte, Notizen und Sicherungen gehen nur dorthin, wohin du sie schickst. Private Notizen stehen nur in Sicherungen.',
-    phoneBackupTitle: 'Die Sicherung deines Geräts',
+    phoneBackupTitle: 'Die Sicherung deines Telefons',
     phoneBackupIos:
-        'Ein iCloud- oder Computer-Backup dieses Geräts enthält die Daten von Hourmark.',
+        'Ein iCloud- oder Computer-Backup dieses Telefons enthält die Daten von Hourmark.',
     phoneBackupAndroid:
-        'Die Cloud-Sicherung von Android enthält Hourmark nicht. Speichere in den Einstellungen eine Sicherung, damit deine Stunden auch ohne dieses Gerät erhalten bleiben.',
+        'Die Cloud-Sicherung von Android enthält Hourmark nicht. Speichere in den Einstellungen eine Sicherung, damit deine Stunden auch ohne dieses Telefon erhalten bleiben.',
     riskNotice:
         'Hourmark eignet sich nicht für jede Art der Zeiterfassung. Du nutzt die App auf eigenes Risiko. Prüfe Stunden und Beträge, bevor du dich darauf verlässt.',
     licenses: 'Open-Source-Lizenzen',

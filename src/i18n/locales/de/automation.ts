@@ -17,7 +17,7 @@ export const automation: Translation<typeof english> = {
     },
     copied: 'Link kopiert',
     copyFailed: 'Der Link konnte nicht kopiert werden. Versuche es erneut.',
-    secrecy:
+    tokenWarning:
         'Die Links enthalten einen geheimen Code für dieses Telefon. Behalte sie für dich. Sie sind nicht Teil von Sicherungen.',
     reset: {
         action: 'Links zurücksetzen',
@@ -30,7 +30,5 @@ export const automation: Translation<typeof english> = {
     unauthorized: 'Dieser Link ist ausgeschaltet oder veraltet. Es wurde nichts geändert.',
     quickActions: {
         clockIn: 'Einstempeln: {{name}}',
-        resume: 'Weiterarbeiten',
-        endShift: 'Schicht beenden',
     },
 }

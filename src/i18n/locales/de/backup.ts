@@ -10,12 +10,12 @@ export const backup: Translation<typeof english> = {
         yesterday: 'Letzte Sicherung gestern erstellt',
         daysAgo: 'Letzte Sicherung vor {{dayCount}} Tagen erstellt',
     },
-    intro: 'Deine Stunden liegen nur auf diesem Handy. Bewahre eine Sicherung woanders auf, falls es verloren geht.',
+    intro: 'Deine Stunden liegen nur auf diesem Telefon. Bewahre eine Sicherung woanders auf, falls es verloren geht.',
     privacy:
         'Die Datei enthält alles, auch private Notizen und Standorte, und ist nicht verschlüsselt.',
     create: 'Sicherung erstellen',
     creating: 'Sicherung wird erstellt',
-    createFailed: 'Die Sicherung konnte nicht erstellt werden. Versuch es noch einmal.',
+    createFailed: 'Die Sicherung konnte nicht erstellt werden. Versuche es erneut.',
     automatic: {
         section: 'Automatische Sicherung',
         toggle: 'Automatisch sichern',
@@ -37,12 +37,12 @@ export const backup: Translation<typeof english> = {
         fromFile: 'Aus Datei wiederherstellen',
         fromFileDescription: 'Du siehst den Inhalt, bevor sich etwas ändert',
         undo: 'Ersetzte Daten zurückholen',
-        undoDescription_one: '{{count}} Eintrag, ersetzt am {{time}}',
-        undoDescription_other: '{{count}} Einträge, ersetzt am {{time}}',
+        undoDescription_one: '{{formattedCount}} Eintrag, ersetzt am {{time}}',
+        undoDescription_other: '{{formattedCount}} Einträge, ersetzt am {{time}}',
         checking: 'Sicherung wird geprüft',
         restoring: 'Wird wiederhergestellt',
         readFailed:
-            'Die Datei konnte nicht gelesen werden, nichts wurde geändert. Versuch es noch einmal.',
+            'Die Datei konnte nicht gelesen werden, nichts wurde geändert. Versuche es erneut.',
         done: {
             file: 'Sicherung wiederhergestellt',
             replacedData: 'Ersetzte Daten zurückgeholt',
@@ -53,7 +53,7 @@ export const backup: Translation<typeof english> = {
     preview: {
         title: { file: 'Diese Sicherung verwenden?', replacedData: 'Diese Daten zurückholen?' },
         message:
-            'Stand: {{time}}. Alles auf diesem Handy wird ersetzt, auch die Einstellungen. Bis zur nächsten Wiederherstellung oder „Alle Daten löschen“ kannst du das rückgängig machen.',
+            'Stand: {{time}}. Alles auf diesem Telefon wird ersetzt, auch die Einstellungen. Bis zur nächsten Wiederherstellung oder „Alle Daten löschen“ kannst du das rückgängig machen.',
         current: 'Jetzt',
         restored: 'Danach',
         rowLabel: '{{label}}: jetzt {{current}}, danach {{restored}}',
@@ -65,15 +65,15 @@ export const backup: Translation<typeof english> = {
         firstStartAt: 'Erster Eintrag',
         lastStartAt: 'Letzter Eintrag',
         newerEntries_one:
-            '{{count}} Eintrag auf diesem Handy ist neuer und wird ebenfalls ersetzt.',
+            '{{formattedCount}} Eintrag auf diesem Telefon ist neuer und wird ebenfalls ersetzt.',
         newerEntries_other:
-            '{{count}} Einträge auf diesem Handy sind neuer und werden ebenfalls ersetzt.',
+            '{{formattedCount}} Einträge auf diesem Telefon sind neuer und werden ebenfalls ersetzt.',
         openEntry: 'Beim Sichern warst du eingestempelt. Dieser Eintrag läuft danach weiter.',
         confirm: 'Ersetzen',
     },
     refusal: {
         title: 'Datei nicht verwendbar',
-        unchanged: 'Auf diesem Handy wurde nichts geändert.',
+        unchanged: 'Auf diesem Telefon wurde nichts geändert.',
         tooLarge: 'Die Datei ist größer als {{megabytes}} MB. Mehr kann Hourmark nicht lesen.',
         notUtf8:
             'Die Datei ist kein UTF-8-Text. Sie ist also keine Hourmark-Sicherung oder wurde von einer anderen App verändert. Wähle die ursprüngliche Sicherung.',

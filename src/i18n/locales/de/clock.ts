@@ -2,9 +2,6 @@ import type { clock as english } from '../en/clock'
 import type { Translation } from '../translation'
 
 export const clock: Translation<typeof english> = {
-    startBreak: 'Pause',
-    resume: 'Fortsetzen',
-    endShift: 'Schicht beenden',
     onBreak: 'In der Pause',
     since: 'seit {{time}}',
     sinceDate: 'seit {{date}}, {{time}}',
@@ -38,9 +35,6 @@ export const clock: Translation<typeof english> = {
         resume: 'Nachträglich fortsetzen',
         clockOut: 'Nachträglich ausstempeln',
         clockInMessage: 'Wann hast du mit „{{activity}}“ angefangen?',
-        date: 'Datum',
-        start: 'Beginn',
-        end: 'Ende',
         minutesBack: '−{{minutes}} Min.',
         minutesAgo: 'Vor {{minutes}} Minuten',
         duration: 'Das ergibt {{duration}} Arbeitszeit',

@@ -145,6 +145,5 @@ export const csvImport: Translation<typeof english> = {
         title_other: '{{formattedCount}} Einträge importiert',
         message:
             'Importierte Stunden zählen in deinen Berichten und sind als manuell gekennzeichnet.',
-        viewEntries: 'Einträge ansehen',
     },
 }

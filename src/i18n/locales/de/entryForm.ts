@@ -27,7 +27,7 @@ export const entryForm: Translation<typeof english> = {
         private: 'Notiz privat halten',
         privateDescription: 'Wird weder geteilt noch exportiert',
         share: 'Notiz teilen',
-        shareFailed: 'Die Notiz konnte nicht geteilt werden. Versuch es noch einmal.',
+        shareFailed: 'Die Notiz konnte nicht geteilt werden. Versuche es erneut.',
     },
     break: {
         add: 'Pause hinzufügen',
@@ -46,7 +46,7 @@ export const entryForm: Translation<typeof english> = {
         },
     },
     manual: {
-        title: 'Zeit nachtragen',
+        title: 'Stunden nachtragen',
         repeatTitle: 'Eintrag wiederholen',
         endMode: 'Endzeit oder Dauer',
         endTime: 'Endzeit',
@@ -59,7 +59,7 @@ export const entryForm: Translation<typeof english> = {
         saved: '{{duration}} für {{date}} nachgetragen',
         noActivityTitle: 'Alle deine Tätigkeiten sind archiviert',
         noActivityMessage:
-            'Leg eine Tätigkeit an oder stell eine wieder her, um Zeit dafür zu erfassen.',
+            'Lege eine Tätigkeit an oder stelle eine wieder her, um Zeit dafür zu erfassen.',
         noActivityAction: 'Zu den Tätigkeiten',
     },
     detail: {
@@ -117,6 +117,6 @@ export const entryForm: Translation<typeof english> = {
         title: 'Diesen Eintrag löschen?',
         message: '{{activity}}\n{{times}}\n\nDas lässt sich nicht rückgängig machen.',
         done: 'Eintrag gelöscht',
-        failed: 'Der Eintrag konnte nicht gelöscht werden. Versuch es noch einmal.',
+        failed: 'Der Eintrag konnte nicht gelöscht werden. Versuche es erneut.',
     },
 }

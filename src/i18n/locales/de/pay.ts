@@ -2,13 +2,6 @@ import type { pay as english } from '../en/pay'
 import type { Translation } from '../translation'
 
 export const pay: Translation<typeof english> = {
-    shareNotes: 'Notizen teilen',
-    export: 'Exportieren',
-    exportFailed: 'Export fehlgeschlagen, versuche es erneut',
-    shareFailed: 'Teilen der Notizen fehlgeschlagen, versuche es erneut',
-    nothingToShare: 'In diesem Zeitraum gibt es nichts zu teilen',
-    tooManyEntries:
-        'Eine Datei fasst bis zu {{limit}} Einträge. Wähle zum Exportieren einen kürzeren Zeitraum oder filtere nach Tätigkeit.',
     title: 'Stundensatz',
     noRate: 'Keiner',
     unpaid: 'Unbezahlt',
@@ -16,8 +9,7 @@ export const pay: Translation<typeof english> = {
     perHour: '{{amount}} pro Stunde',
     rateFrom: '{{rate}} ab {{date}}',
     overtimeRule: '{{multiplier}}× ab {{threshold}} Std. pro Woche',
-    missingActivityTitle: 'Diese Tätigkeit gibt es nicht mehr',
-    missingActivityMessage: 'Geh zurück und wähle eine andere.',
+    missingActivityMessage: 'Gehe zurück und wähle eine andere.',
     emptyTitle: 'Noch kein Stundensatz',
     emptyMessage: 'Mit einem Stundensatz zeigen Berichte und Exporte, was du verdient hast.',
     addRate: 'Stundensatz festlegen',
@@ -38,7 +30,8 @@ export const pay: Translation<typeof english> = {
         multiplier: 'Faktor für Überstunden',
         multiplierHint: '{{example}} bedeutet 50 % Zuschlag.',
         multiplierError: 'Gib eine Zahl von 1 bis 10 ein',
-        oneJob: 'Eine Tätigkeit mit Stundensatz steht für einen Job. Stunden anderer Tätigkeiten zählen nicht zu ihren Überstunden.',
+        overtimeScopeHint:
+            'Eine Tätigkeit mit Stundensatz steht für einen Job. Stunden anderer Tätigkeiten zählen nicht zu ihren Überstunden.',
     },
     history: {
         title: 'Verlauf',
@@ -58,16 +51,5 @@ export const pay: Translation<typeof english> = {
         roundingWarning:
             '{{currencyCode}} hat weniger Nachkommastellen. Diese Sätze werden dauerhaft gerundet:',
         change: 'Ändern',
-    },
-    exportSettings: {
-        title: 'Exportoptionen',
-        name: 'Dein Name',
-        nameHint: 'Steht auf dem Blatt „Übersicht“. Optional.',
-        contents: 'In die Datei aufnehmen',
-        locations: 'Orte',
-        locationsDescription: 'Wo du ein- und ausgestempelt hast',
-        amounts: 'Sätze und Beträge',
-        amountsDescription: 'Für Tätigkeiten mit Stundensatz',
-        privateNotes: 'Private Notizen werden nie exportiert.',
     },
 }

@@ -2,7 +2,6 @@ import type { reminders as english } from '../en/reminders'
 import type { Translation } from '../translation'
 
 export const reminders: Translation<typeof english> = {
-    title: 'Erinnerungen',
     add: 'Erinnerung hinzufügen',
     empty: {
         title: 'Noch keine Erinnerungen',
@@ -17,11 +16,11 @@ export const reminders: Translation<typeof english> = {
         later: 'Nächste: {{date}} um {{time}}',
         never: 'Nächste: nie',
     },
-    notScheduled: 'Dein Handy hat diese Erinnerung nicht angenommen. Sie wird nicht ausgelöst.',
+    notScheduled: 'Dein Telefon hat diese Erinnerung nicht angenommen. Sie wird nicht ausgelöst.',
     syncFailed:
         'Eine Erinnerung oder Mitteilung ließ sich nicht einrichten. Prüfe deine Erinnerungen.',
     limitExceeded:
-        'Dein Handy speichert {{maxCount}} anstehende Mitteilungen, nötig wären {{requiredCount}}. Jeder Tag einer Erinnerung zählt einzeln. Entferne Tage oder schalte eine Erinnerung aus.',
+        'Dein Telefon speichert {{maxCount}} anstehende Mitteilungen, nötig wären {{requiredCount}}. Jeder Tag einer Erinnerung zählt einzeln. Entferne Tage oder schalte eine Erinnerung aus.',
     permission: {
         denied: 'Mitteilungen sind ausgeschaltet, daher erreichen dich keine Erinnerungen.',
         undetermined:
@@ -29,13 +28,13 @@ export const reminders: Translation<typeof english> = {
         allow: 'Mitteilungen erlauben',
         inexact: 'Erinnerungen können sich verspäten, bis du „Wecker und Erinnerungen“ erlaubst.',
         allowExact: 'Genaue Alarme erlauben',
-        failed: 'Die Berechtigung ließ sich nicht anfragen. Ändere sie in den Einstellungen deines Handys.',
+        failed: 'Die Berechtigung ließ sich nicht anfragen. Ändere sie in den Einstellungen deines Telefons.',
     },
     editor: {
         newTitle: 'Neue Erinnerung',
         editTitle: 'Erinnerung',
         time: 'Uhrzeit',
-        timeRequired: 'Gib eine Uhrzeit ein oder wähle eine aus.',
+        timeRequired: 'Gib eine Uhrzeit ein oder wähle eine aus',
         limitTitle: 'Zu viele Erinnerungen',
         label: 'Bezeichnung (optional)',
         weekdays: 'Wiederholen am',
@@ -47,8 +46,8 @@ export const reminders: Translation<typeof english> = {
         },
         isOff: 'Diese Erinnerung ist ausgeschaltet.',
         errors: {
-            noWeekday: 'Wähle mindestens einen Tag.',
-            labelTooLong: 'Verwende höchstens {{maxLength}} Zeichen.',
+            noWeekday: 'Wähle mindestens einen Tag',
+            labelTooLong: 'Verwende höchstens {{maxLength}} Zeichen',
         },
         delete: 'Erinnerung löschen',
         deleteTitle: 'Diese Erinnerung löschen?',
@@ -73,7 +72,7 @@ export const reminders: Translation<typeof english> = {
         hoursAndMinutes: '{{hours}} Std. {{minutes}} Min.',
     },
     channels: { alarm: 'Alarme', notification: 'Erinnerungen', status: 'Stempelstatus' },
-    buttons: { startBreak: 'Pause', resume: 'Fortsetzen', snooze: 'In {{minutes}} Min. erneut' },
+    buttons: { snooze: 'In {{minutes}} Min. erneut' },
     notification: {
         clockIn: 'Zeit zum Einstempeln',
         clockOut: 'Zeit zum Ausstempeln',
@@ -86,6 +85,6 @@ export const reminders: Translation<typeof english> = {
     snooze: {
         snoozed: 'Du wirst um {{time}} erneut erinnert',
         obsolete: 'Nicht verschoben: Diese Erinnerung ist aus oder gilt nicht mehr.',
-        limitExceeded: 'Nicht verschoben: Dein Handy speichert keine weiteren Mitteilungen.',
+        limitExceeded: 'Nicht verschoben: Dein Telefon speichert keine weiteren Mitteilungen.',
     },
 }

@@ -11,7 +11,6 @@ export const settings: Translation<typeof english> = {
     },
     sameAsPhone: 'Wie auf dem Telefon',
     activeActivities: '{{count}} aktiv',
-    dailyTarget: '{{duration}} pro Tag',
     exportSettings: 'Dein Name, Standorte und Beträge',
     csvImport: 'Aus Toggl, Clockify oder einer Tabelle',
     location: {

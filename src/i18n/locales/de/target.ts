@@ -13,7 +13,7 @@ export const target: Translation<typeof english> = {
     edit: 'Tagesziel bearbeiten',
     editFrom: 'Tagesziel ab {{date}} bearbeiten',
     deleteFrom: 'Änderung ab {{date}} löschen',
-    aDay: 'Pro Arbeitstag',
+    perWorkingDay: 'Pro Arbeitstag',
     balance: 'Saldo',
     explanation:
         'Für jeden Tag, an dem du arbeitest, gehen deine Stunden abzüglich des Tagesziels in den Saldo ein. Freie Tage und heute zählen nicht. Eine Nachtschicht gehört zu dem Tag, an dem sie beginnt.',
@@ -38,7 +38,7 @@ export const target: Translation<typeof english> = {
     activitiesHint: 'Diese Schalter gelten auch für vergangene Tage.',
     archivedActivity: 'Archiviert',
     history: 'Verlauf',
-    historyValue: '{{duration}} pro Tag',
+    perDay: '{{duration}} pro Tag',
     from: 'Ab {{date}}',
     deleteTitle: 'Diese Änderung löschen?',
     deleteMessage:

@@ -14,7 +14,7 @@ export const automation = {
     },
     copied: 'Link copied',
     copyFailed: 'Couldn’t copy the link. Try again.',
-    secrecy:
+    tokenWarning:
         'The links contain a secret code for this phone. Keep them to yourself. They are not part of backups.',
     reset: {
         action: 'Reset links',
@@ -25,5 +25,5 @@ export const automation = {
         done: 'Links reset',
     },
     unauthorized: 'This link is turned off or out of date, so nothing was changed.',
-    quickActions: { clockIn: 'Clock in: {{name}}', resume: 'Resume', endShift: 'End shift' },
+    quickActions: { clockIn: 'Clock in: {{name}}' },
 } as const

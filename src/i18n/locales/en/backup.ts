@@ -34,8 +34,8 @@ export const backup = {
         fromFile: 'Restore from a file',
         fromFileDescription: 'See what the file holds before anything changes',
         undo: 'Bring back replaced data',
-        undoDescription_one: '{{count}} entry, replaced {{time}}',
-        undoDescription_other: '{{count}} entries, replaced {{time}}',
+        undoDescription_one: '{{formattedCount}} entry, replaced {{time}}',
+        undoDescription_other: '{{formattedCount}} entries, replaced {{time}}',
         checking: 'Checking the backup',
         restoring: 'Restoring',
         readFailed: 'Couldn’t read that file, so nothing was changed. Try again.',
@@ -56,12 +56,14 @@ export const backup = {
         entryCount: 'Entries',
         activityCount: 'Activities',
         reminderCount: 'Reminders',
-        payRateCount: 'Pay rates',
+        payRateCount: 'Hourly rates',
         dailyTargetCount: 'Daily targets',
         firstStartAt: 'First entry',
         lastStartAt: 'Last entry',
-        newerEntries_one: '{{count}} entry on this phone is newer and will be replaced too.',
-        newerEntries_other: '{{count}} entries on this phone are newer and will be replaced too.',
+        newerEntries_one:
+            '{{formattedCount}} entry on this phone is newer and will be replaced too.',
+        newerEntries_other:
+            '{{formattedCount}} entries on this phone are newer and will be replaced too.',
         openEntry: 'You were clocked in when it was saved, so that entry will be running again.',
         confirm: 'Replace',
     },
@@ -70,10 +72,10 @@ export const backup = {
         unchanged: 'Nothing on this phone was changed.',
         tooLarge: 'The file is larger than {{megabytes}} MB, the most that Hourmark can read.',
         notUtf8:
-            'The file is not UTF-8 text, so it is not a Hourmark backup or another app has changed it. Pick the original backup file.',
+            'The file is not UTF-8 text, so it is not an Hourmark backup or another app has changed it. Pick the original backup file.',
         empty: 'The file is empty. It may not have finished saving or downloading.',
         foreign:
-            'The file is not a Hourmark backup. Look for one whose name starts with “hourmark-backup”.',
+            'The file is not an Hourmark backup. Look for one whose name starts with “hourmark-backup”.',
         truncated:
             'The backup is incomplete: its end is missing. Copy or download it again, or pick an earlier one.',
         malformed: 'The backup is damaged and can’t be read. Pick another copy or an earlier one.',
@@ -95,7 +97,7 @@ export const backup = {
         activities: 'activities',
         entries: 'entries',
         reminders: 'reminders',
-        payRates: 'pay rates',
+        payRates: 'hourly rates',
         dailyTargets: 'daily targets',
     },
 } as const

@@ -135,6 +135,5 @@ export const csvImport = {
         title_one: '{{formattedCount}} entry imported',
         title_other: '{{formattedCount}} entries imported',
         message: 'Imported hours count in your reports and are marked as manual.',
-        viewEntries: 'View entries',
     },
 } as const

@@ -5,7 +5,7 @@ export const deletion = {
     section: 'What is deleted',
     items: {
         entries: 'All entries, with their notes and locations',
-        activities: 'Activities, pay rates and daily targets',
+        activities: 'Activities, hourly rates and daily targets',
         reminders: 'Reminders and their notifications',
         settings: 'Settings, and the data kept by a restore',
     },

@@ -2,7 +2,7 @@ export const entryForm = {
     date: 'Date',
     start: 'Start',
     end: 'End',
-    timeRequired: 'Enter a time',
+    timeRequired: 'Type a time',
     futureEnd: 'This entry ends in the future.',
     errors: {
         overlap: 'Overlaps entry at {{time}}',

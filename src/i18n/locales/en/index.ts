@@ -8,6 +8,7 @@ import { csvImport } from './csvImport'
 import { deletion } from './deletion'
 import { entries } from './entries'
 import { entryForm } from './entryForm'
+import { exportSettings } from './exportSettings'
 import { pay } from './pay'
 import { reminders } from './reminders'
 import { reports } from './reports'
@@ -26,6 +27,7 @@ export const en = {
     deletion,
     entries,
     entryForm,
+    exportSettings,
     pay,
     reminders,
     reports,

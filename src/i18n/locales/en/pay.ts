@@ -1,11 +1,4 @@
 export const pay = {
-    shareNotes: 'Share notes',
-    export: 'Export',
-    exportFailed: 'Export failed, try again',
-    shareFailed: 'Couldn’t share the notes, try again',
-    nothingToShare: 'Nothing to share in this period',
-    tooManyEntries:
-        'A file holds up to {{limit}} entries. Pick a shorter period, or filter by activity, to export.',
     title: 'Hourly rate',
     noRate: 'None',
     unpaid: 'Unpaid',
@@ -13,7 +6,6 @@ export const pay = {
     perHour: '{{amount}} per hour',
     rateFrom: '{{rate}} from {{date}}',
     overtimeRule: '{{multiplier}}× after {{threshold}} h a week',
-    missingActivityTitle: 'This activity no longer exists',
     missingActivityMessage: 'Go back and pick another one.',
     emptyTitle: 'No rate yet',
     emptyMessage: 'With a rate, Reports and exports show what you earned.',
@@ -24,7 +16,7 @@ export const pay = {
         editTitle: 'Edit rate',
         rate: 'Rate per hour ({{currencyCode}})',
         rateError: 'Type an amount like {{example}}',
-        rateHint: 'Enter 0 to end the rate.',
+        rateHint: 'Type 0 to end the rate.',
         effectiveDate: 'Applies from',
         effectiveDateHint: 'Entries that start before this day are not affected.',
         replacesRate: 'Saving replaces the rate that starts on this day.',
@@ -35,7 +27,8 @@ export const pay = {
         multiplier: 'Overtime multiplier',
         multiplierHint: '{{example}} is time and a half.',
         multiplierError: 'Type a number from 1 to 10',
-        oneJob: 'An activity with a rate stands for one job. Hours in other activities don’t count toward its overtime.',
+        overtimeScopeHint:
+            'An activity with a rate stands for one job. Hours in other activities don’t count toward its overtime.',
     },
     history: {
         title: 'History',
@@ -55,16 +48,5 @@ export const pay = {
         roundingWarning:
             '{{currencyCode}} has fewer decimals, so these rates will be permanently rounded:',
         change: 'Change',
-    },
-    exportSettings: {
-        title: 'Export settings',
-        name: 'Your name',
-        nameHint: 'Shown on the Summary sheet. Optional.',
-        contents: 'Include in the file',
-        locations: 'Locations',
-        locationsDescription: 'Where you clocked in and out',
-        amounts: 'Rates and amounts',
-        amountsDescription: 'For activities that have an hourly rate',
-        privateNotes: 'Private notes are never exported.',
     },
 } as const

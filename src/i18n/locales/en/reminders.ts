@@ -1,5 +1,4 @@
 export const reminders = {
-    title: 'Reminders',
     add: 'Add reminder',
     empty: {
         title: 'No reminders yet',
@@ -30,7 +29,7 @@ export const reminders = {
         newTitle: 'New reminder',
         editTitle: 'Edit reminder',
         time: 'Time',
-        timeRequired: 'Type a time, or pick one.',
+        timeRequired: 'Type a time, or pick one',
         limitTitle: 'Too many reminders',
         label: 'Label (optional)',
         weekdays: 'Repeat on',
@@ -42,13 +41,13 @@ export const reminders = {
         },
         isOff: 'This reminder is turned off.',
         errors: {
-            noWeekday: 'Pick at least one day.',
-            labelTooLong: 'Use at most {{maxLength}} characters.',
+            noWeekday: 'Pick at least one day',
+            labelTooLong: 'Use at most {{maxLength}} characters',
         },
         delete: 'Delete reminder',
         deleteTitle: 'Delete this reminder?',
         deleteMessage: 'It won’t go off again. This can’t be undone.',
-        notFoundTitle: 'This reminder is gone',
+        notFoundTitle: 'This reminder no longer exists',
         notFoundMessage: 'It was deleted. You can add a new one in Reminders.',
     },
     alerts: {
@@ -60,7 +59,7 @@ export const reminders = {
         oneOffSection: 'Remind me once',
         shift: 'After time on the clock',
         break: 'After time on a break',
-        hint: 'Time on the clock adds up your whole shift, without its breaks. A reminder is cancelled when you clock out, take a break or resume.',
+        hint: 'Time on the clock adds up your whole shift, without its breaks. A reminder is canceled when you clock out, take a break or resume.',
     },
     duration: {
         minutes: '{{minutes}} min',
@@ -68,7 +67,7 @@ export const reminders = {
         hoursAndMinutes: '{{hours}} h {{minutes}} min',
     },
     channels: { alarm: 'Alarms', notification: 'Reminders', status: 'Clock status' },
-    buttons: { startBreak: 'Break', resume: 'Resume', snooze: 'Snooze {{minutes}} min' },
+    buttons: { snooze: 'Snooze {{minutes}} min' },
     notification: {
         clockIn: 'Time to clock in',
         clockOut: 'Time to clock out',

@@ -8,7 +8,6 @@ export const settings = {
     },
     sameAsPhone: 'Same as phone',
     activeActivities: '{{count}} active',
-    dailyTarget: '{{duration}} a day',
     exportSettings: 'Your name, locations and amounts',
     csvImport: 'From Toggl, Clockify or a spreadsheet',
     location: {
@@ -26,6 +25,6 @@ export const settings = {
     },
     timeFormat: { title: 'Time format', hours12: '12-hour', hours24: '24-hour' },
     theme: { title: 'Theme', light: 'Light', dark: 'Dark' },
-    systemPalette: { title: 'Wallpaper colours', description: 'Match your phone’s colours' },
+    systemPalette: { title: 'Wallpaper colors', description: 'Match your phone’s colors' },
     language: 'Language',
 } as const

@@ -10,7 +10,7 @@ export const target = {
     edit: 'Edit target',
     editFrom: 'Edit the target from {{date}}',
     deleteFrom: 'Delete the change from {{date}}',
-    aDay: 'Per working day',
+    perWorkingDay: 'Per working day',
     balance: 'Balance',
     explanation:
         'Each day that you work adds its hours minus the target to your balance. Days off and today don’t count. A night shift belongs to the day on which it starts.',
@@ -35,7 +35,7 @@ export const target = {
     activitiesHint: 'These switches apply to past days too.',
     archivedActivity: 'Archived',
     history: 'History',
-    historyValue: '{{duration}} a day',
+    perDay: '{{duration}} a day',
     from: 'From {{date}}',
     deleteTitle: 'Delete this change?',
     deleteMessage:

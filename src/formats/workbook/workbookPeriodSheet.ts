@@ -1,6 +1,6 @@
-import { getShareableNote } from '../domain/entry'
-import type { TimeEntry } from '../domain/types'
-import { formatCoordinates } from './coordinates'
+import { getShareableNote } from '../../domain/entry'
+import type { TimeEntry } from '../../domain/types'
+import { formatCoordinates } from '../coordinates'
 import {
     addFormula,
     createHoursCell,

@@ -1,13 +1,13 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { loadActivityRates } from '../actions/payRates'
-import { useLocalization } from '../context/localization'
-import { findInEffect } from '../domain/effectiveDate'
-import type { PayRate } from '../domain/types'
-import { formatHourlyRate } from '../i18n/payRate'
-import { useAppStore } from '../store/appStore'
-import { useQuery } from '../store/useQuery'
-import { ListRow } from './ListRow'
+import { loadActivityRates } from '../../actions/payRates'
+import { useLocalization } from '../../context/localization'
+import { findInEffect } from '../../domain/effectiveDate'
+import type { PayRate } from '../../domain/types'
+import { formatHourlyRate } from '../../i18n/payRate'
+import { useAppStore } from '../../store/appStore'
+import { useQuery } from '../../store/useQuery'
+import { ListRow } from '../../components/ListRow'
 
 /** A row of a `Section` that shows an activity's current rate and opens its rates. */
 export function RateSummaryRow({ activityId }: Readonly<{ activityId: string }>): ReactNode {

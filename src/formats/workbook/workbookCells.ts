@@ -1,7 +1,7 @@
 import type { CellObject } from 'xlsx'
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../domain/duration'
-import { getCurrencyDecimals, toMajorUnits } from '../domain/money'
-import { getUtcOffsetMin } from '../domain/wallTime'
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../domain/duration'
+import { getCurrencyDecimals, toMajorUnits } from '../../domain/money'
+import { getUtcOffsetMin } from '../../domain/wallTime'
 
 /** Null is an empty cell. */
 export type Cell = CellObject | null

@@ -1,6 +1,6 @@
 import { router } from 'expo-router'
 import type { ReactNode } from 'react'
-import { ListRow, type ListRowProps } from '../../components/ListRow'
+import { ListRow, type ListRowProps } from './ListRow'
 
 export function LinkRow({
     href,

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { buildEntry } from '../../test/builders'
-import { renderApp } from '../../test/renderApp'
+import { buildEntry } from '../../../test/builders'
+import { renderApp } from '../../../test/renderApp'
 
 describe("the Clock tab's entry group", () => {
     it('says when an entry started before today', async () => {

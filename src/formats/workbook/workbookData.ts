@@ -1,8 +1,8 @@
-import { createActivityNameLookup } from '../domain/activityNames'
-import { splitAtBoundaries } from '../domain/allocation'
-import { allocatePayToEntries, type EntryPay, type PayInput } from '../domain/pay'
-import { getPeriodRange } from '../domain/period'
-import type { Activity, TimeEntry } from '../domain/types'
+import { createActivityNameLookup } from '../../domain/activity'
+import { splitAtBoundaries } from '../../domain/allocation'
+import { allocatePayToEntries, type EntryPay, type PayInput } from '../../domain/pay'
+import { getPeriodRange } from '../../domain/period'
+import type { Activity, TimeEntry } from '../../domain/types'
 
 export interface WorkbookInput extends PayInput {
     entries: readonly TimeEntry[]

@@ -1,17 +1,11 @@
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactNode } from 'react'
 import { loadReminder } from '../../actions/reminders'
-import { EmptyState } from '../../components/EmptyState'
-import { QueryView } from '../../components/QueryView'
-import { Screen } from '../../components/Screen'
+import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
 import { useLocalization } from '../../context/localization'
 import type { Reminder } from '../../domain/types'
 import { useQuery } from '../../store/useQuery'
 import { ReminderForm } from './ReminderForm'
-
-export function NewReminderScreen(): ReactNode {
-    return <ReminderForm reminder={null} />
-}
 
 export function EditReminderScreen(): ReactNode {
     const { t } = useLocalization()
@@ -23,16 +17,15 @@ export function EditReminderScreen(): ReactNode {
 
     if (reminder?.id === id) return <ReminderForm key={id} reminder={reminder} />
     return (
-        <Screen title={t('reminders.editor.editTitle')} navigation="close">
-            <QueryView query={query}>
-                {() => (
-                    <EmptyState
-                        icon="bell-off-outline"
-                        title={t('reminders.editor.notFoundTitle')}
-                        message={t('reminders.editor.notFoundMessage')}
-                    />
-                )}
-            </QueryView>
-        </Screen>
+        <QueryFallbackScreen
+            title={t('reminders.editor.editTitle')}
+            navigation="close"
+            query={query}
+            emptyState={{
+                icon: 'bell-off-outline',
+                title: t('reminders.editor.notFoundTitle'),
+                message: t('reminders.editor.notFoundMessage'),
+            }}
+        />
     )
 }

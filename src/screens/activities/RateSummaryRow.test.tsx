@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { buildPayRate, WORK_ID } from '../../test/builders'
-import { renderApp } from '../../test/renderApp'
+import { buildPayRate, WORK_ID } from '../../../test/builders'
+import { renderApp } from '../../../test/renderApp'
 
 const RATE = buildPayRate({ hourlyRateMinorUnits: 1250 })
 const ACTIVITY_URL = `/activities/${WORK_ID}`

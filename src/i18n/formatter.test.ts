@@ -1,5 +1,4 @@
 import { createFormatter } from './formatter'
-import { formatMoney } from './money'
 
 it.each([
     ['en-US', 123450, 'USD', '$1,234.50'],
@@ -10,5 +9,5 @@ it.each([
 ])('in %s formats %d minor units of %s as %s', (regionTag, minorUnits, currencyCode, text) => {
     const formatter = createFormatter({ regionTag, language: 'en', is24Hour: true })
 
-    expect(formatMoney(formatter, minorUnits, currencyCode)).toBe(text)
+    expect(formatter.formatMoney(minorUnits, currencyCode)).toBe(text)
 })
