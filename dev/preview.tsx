@@ -1,5 +1,5 @@
 import { registerRootComponent } from 'expo'
-import './coveredScreens.css'
+import './preview.css'
 import { useDeviceStore, type DeviceState } from './fakes/deviceStore'
 import { simulateAppSwitch } from './fakes/lifecycle'
 import './panel/panel.css'

@@ -4,6 +4,7 @@ import { openRepository } from '../src/db/repository'
 import type { Services } from '../src/services/services'
 import { insertDataSet, WORK_ID, type DataSet } from './demoData/dataSet'
 import { DEMO_SETS, type DemoSetName } from './demoData/demoSets'
+import { PENDING_SEED_KEY } from './storageKeys'
 
 /** Replaces the database's content: a fresh install, then the demo set, then the other rows. */
 export interface Seed extends DataSet {
@@ -11,7 +12,6 @@ export interface Seed extends DataSet {
 }
 
 /** A seed waits in `sessionStorage` for the next launch, so the app never sees its data replaced. */
-const PENDING_SEED_KEY = 'hourmark.pendingSeed'
 
 export function restartWithSeed(seed: Seed): void {
     sessionStorage.setItem(PENDING_SEED_KEY, JSON.stringify(seed))

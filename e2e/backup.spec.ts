@@ -1,13 +1,11 @@
 import { readFileSync } from 'node:fs'
 import type { Page } from '@playwright/test'
 import { chooseFile } from './support/chooseFile'
+import { downloadFrom } from './support/downloadFrom'
 import { expect, test } from './support/fixtures'
 
 async function downloadBackup(page: Page) {
-    const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        page.getByRole('button', { name: 'Make backup file' }).click(),
-    ])
+    const download = await downloadFrom(page, 'Make backup file')
     return readFileSync(await download.path())
 }
 

@@ -93,3 +93,7 @@ export async function restoreContent(context: TestContext, content: string | Uin
     if (result.status !== 'ready') throw new Error(`Invalid backup: ${JSON.stringify(result)}`)
     return restoreBackup(context, result.preview.backup)
 }
+
+export function decodeJson(content) {
+    return JSON.parse(new TextDecoder().decode(content))
+}

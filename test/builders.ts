@@ -1,11 +1,14 @@
 import { randomUUID } from 'node:crypto'
+import { WORK_ID } from '../dev/demoData/dataSet'
 import { createActivity } from '../src/domain/activity'
 import { createEntry } from '../src/domain/entry'
-import type { Activity, PayRate, Reminder, TimeEntry } from '../src/domain/types'
+import type { Activity, PayRate, Reminder, TimeEntry, TimeRange } from '../src/domain/types'
 import { parseTime } from './time'
 
 /** The id of the "Work" activity in every test database, and the default activity of each builder. */
-export const WORK_ID = '00000000-0000-4000-8000-000000000001'
+export { WORK_ID }
+
+const TODAY = '2026-06-10'
 
 /** `end: null` builds the open entry. */
 export function buildEntry({
@@ -55,3 +58,31 @@ export function buildPayRate(
         ...fields,
     }
 }
+
+/** `time` on the default date of a test context, 2026-06-10. */
+export function getTodayInstant(time: string): number {
+    return parseTime(`${TODAY} ${time}`)
+}
+
+export function buildTodayEntry(
+    start: string,
+    end: string | null,
+    fields: Partial<TimeEntry> = {},
+): TimeEntry {
+    return buildEntry({ start: `${TODAY} ${start}`, end: end && `${TODAY} ${end}`, ...fields })
+}
+
+export function buildRange(start: string, end: string): TimeRange {
+    return { startAt: parseTime(start), endAt: parseTime(end) }
+}
+
+export function buildTodayRange(start: string, end: string): TimeRange {
+    return { startAt: getTodayInstant(start), endAt: getTodayInstant(end) }
+}
+
+/** 12.00 an hour, and 1.5 times that after 40 hours a week. */
+export const OVERTIME_RATE = buildPayRate({
+    hourlyRateMinorUnits: 1200,
+    overtimeThresholdMinutes: 2400,
+    overtimeMultiplierPercent: 150,
+})

@@ -1,7 +1,6 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { parseEntryCsv, type EntryCsvOptions } from '../src/formats/entryCsv'
-import { parseTime } from './time'
 
 /** Each holds the same three entries, as its source writes them in America/New_York. */
 export const CSV_SAMPLE_NAMES = [
@@ -16,10 +15,6 @@ export const CSV_SAMPLE_NAMES = [
 
 export function readCsvSample(name: string): string {
     return readFileSync(path.join(__dirname, 'fixtures/csv', `${name}.csv`), 'utf8')
-}
-
-export function buildRange(start: string, end: string) {
-    return { startAt: parseTime(start), endAt: parseTime(end) }
 }
 
 export function parseCsvLines(lines: string[], options?: EntryCsvOptions) {

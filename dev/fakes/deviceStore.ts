@@ -2,6 +2,7 @@ import { create } from 'zustand'
 import { persist } from 'zustand/middleware'
 import type { LocationPermission } from '../../src/services/location'
 import type { NotificationPermission } from '../../src/services/scheduler'
+import { DEVICE_STATE_KEY } from '../storageKeys'
 
 export type LocationResult =
     'fix' | 'fixWithoutAccuracy' | 'slowFix' | 'lateFix' | 'staleFix' | 'noFix' | 'servicesOff'
@@ -39,7 +40,7 @@ export const useDeviceStore = create<DeviceState>()(
             databaseFault: 'none',
             externalApps: 'available',
         }),
-        { name: 'hourmark.device' },
+        { name: DEVICE_STATE_KEY },
     ),
 )
 

@@ -71,8 +71,3 @@
     gap: 6px;
     margin-bottom: 6px;
 }
-
-/* A multiline field grows with its text on a phone. */
-textarea {
-    field-sizing: content;
-}

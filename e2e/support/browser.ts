@@ -16,4 +16,8 @@ function findChromium(): string {
     return executablePath
 }
 
-export const LAUNCH_OPTIONS = { executablePath: findChromium() }
+export const LAUNCH_OPTIONS = {
+    executablePath: findChromium(),
+    // The preview uses only HTTP on localhost, so Chromium needs no UDP connections.
+    args: ['--disable-quic'],
+}

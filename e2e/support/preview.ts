@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto'
 import type { Page } from '@playwright/test'
 import type { DeviceState } from '../../dev/fakes/deviceStore'
 import type { Seed } from '../../dev/seed'
+import { DEVICE_STATE_KEY, PENDING_SEED_KEY } from '../../dev/storageKeys'
 import { parseTime } from '../../test/time'
 
 /** Covers a cold Metro build and the largest demo set. */
@@ -49,15 +50,17 @@ export function createPreview(page: Page): Preview {
         async open(path, { now = '2026-06-10 15:00', device, ...seed } = {}) {
             // An init script runs at every navigation; `launchId` limits it to the first.
             await page.addInitScript(
-                ({ launchId, seedJson, state }) => {
+                ({ launchId, seedKey, seedJson, stateKey, state }) => {
                     if (sessionStorage.getItem(launchId) !== null) return
                     sessionStorage.setItem(launchId, 'applied')
-                    sessionStorage.setItem('hourmark.pendingSeed', seedJson)
+                    sessionStorage.setItem(seedKey, seedJson)
                     localStorage.clear()
-                    localStorage.setItem('hourmark.device', JSON.stringify({ state }))
+                    localStorage.setItem(stateKey, JSON.stringify({ state }))
                 },
                 {
                     launchId: randomUUID(),
+                    seedKey: PENDING_SEED_KEY,
+                    stateKey: DEVICE_STATE_KEY,
                     seedJson: JSON.stringify(seed),
                     state: { fixedNowMs: parseTime(now), ...device },
                 },

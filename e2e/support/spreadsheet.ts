@@ -6,6 +6,7 @@ import { promisify } from 'node:util'
 import type { Page, TestInfo } from '@playwright/test'
 import { parse } from 'csv-parse/sync'
 import { CFB } from 'xlsx'
+import { downloadFrom } from './downloadFrom'
 
 // Comma, double quote, UTF-8, en-US, cells as displayed, one file for each sheet.
 const CSV_FILTER = 'csv:Text - txt - csv (StarCalc):44,34,76,1,,1033,false,true,true,false,false,-1'
@@ -24,10 +25,7 @@ function removeCachedResults(workbookBytes: Buffer): Buffer {
 
 /** Taps Export and returns the cells of both sheets as LibreOffice calculates and displays them. */
 export async function exportAndRecalculate(page: Page, testInfo: TestInfo) {
-    const [download] = await Promise.all([
-        page.waitForEvent('download'),
-        page.getByRole('button', { name: 'Export', exact: true }).click(),
-    ])
+    const download = await downloadFrom(page, 'Export')
     const exportedPath = testInfo.outputPath('exported.xlsx')
     const uncachedPath = testInfo.outputPath('uncached.xlsx')
     const csvDirectory = testInfo.outputPath('csv')

@@ -35,15 +35,20 @@ describe('saveActivity', () => {
         })
     })
 
-    it('lets an activity change the case of its own name, and its color', async () => {
+    it('lets an activity change the case of its own name', async () => {
         const context = await createTestContext()
 
         await saveActivity(context, { ...NEW_ACTIVITY, id: WORK_ID, name: 'WORK' })
 
-        expect(await getActivity(context, WORK_ID)).toMatchObject({
-            name: 'WORK',
-            color: '#5B7BE0',
-        })
+        expect(await getActivity(context, WORK_ID)).toMatchObject({ name: 'WORK' })
+    })
+
+    it('changes the color of an activity', async () => {
+        const context = await createTestContext()
+
+        await saveActivity(context, { ...NEW_ACTIVITY, id: WORK_ID, name: 'Work' })
+
+        expect(await getActivity(context, WORK_ID)).toMatchObject({ color: '#5B7BE0' })
     })
 
     it('frees the old name after a rename', async () => {

@@ -53,7 +53,7 @@ export function saveActivity(
                 { ...fields, id: services.createId() },
                 services.getNowMs(),
             )
-            await transaction.activities.insert([{ ...activity, isIncludedInTarget }])
+            await transaction.activities.insert([activity])
         } else {
             await transaction.activities.update(id, fields)
         }

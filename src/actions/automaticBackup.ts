@@ -1,4 +1,3 @@
-import { Mutex } from 'async-mutex'
 import { getLocalDate } from '../domain/localDate'
 import { BACKUP_MIME_TYPE, formatBackupFileName } from '../formats/backup'
 import type { BackupDirectories } from '../services/backupDirectories'
@@ -20,9 +19,6 @@ interface BackupRun {
 }
 
 const RETAINED_DAY_COUNT = 7
-
-// Overlapping runs would delete each other's incomplete files.
-const runMutex = new Mutex()
 
 /** Returns false, and writes nothing, if the directory was changed or all data deleted during `run`. */
 function updateState(
@@ -105,7 +101,7 @@ export function runAutomaticBackup(
     context: ActionContext,
     onProgress?: ProgressListener,
 ): Promise<void> {
-    return runMutex.runExclusive(async () => {
+    return context.backupMutex.runExclusive(async () => {
         const directories = context.services.backupDirectories
         const state = await context.repository.deviceState.get(AUTOMATIC_BACKUP_KEY)
         if (directories === null || !state?.isEnabled) return

@@ -9,7 +9,7 @@ import {
 } from '../formats/entryCsv'
 import type { ActionContext, ProgressListener } from './context'
 import { getOverallRange, loadImportPlan, type NewActivity } from './csvImport'
-import { loadLocalization } from './settings'
+import { loadLocalization } from './localization'
 import { yieldToEventLoop } from './yieldToEventLoop'
 
 export interface CsvImportPreview extends Pick<

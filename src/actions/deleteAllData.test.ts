@@ -10,6 +10,7 @@ import {
 import { buildActivity, buildEntry, buildReminder } from '../../test/builders'
 import { createTestContext } from '../../test/context'
 import { failWrites, openTestDatabase } from '../../test/fakes/database'
+import { createPermittedContext } from '../../test/notifications'
 import { setUpDatabasePath } from '../../test/temporaryDatabase'
 import { enableAutomaticBackup } from './automaticBackup'
 import { loadBackupStatus } from './backupState'
@@ -32,12 +33,11 @@ it('leaves the data of a fresh install', async () => {
 })
 
 it('cancels and dismisses every notification', async () => {
-    const context = await createTestContext({
+    const context = await createPermittedContext({
         reminders: [buildReminder()],
         entries: [buildEntry({ start: '2026-06-10 09:00', end: null })],
     })
     const { scheduler } = context.services
-    scheduler.permissions.notifications = 'granted'
     await syncDevice(context)
     expect([scheduler.scheduled.length, scheduler.presented.length]).toEqual([5, 1])
 

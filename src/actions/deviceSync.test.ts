@@ -13,6 +13,7 @@ import { parseTime } from '../../test/time'
 import { clearNotifications, syncDevice } from './deviceSync'
 import { loadReminder, loadReminders, setReminderEnabled } from './reminders'
 import { updateSettings } from './settings'
+import { openContext } from './startup'
 
 const LUNCH = buildReminder({
     id: 'lunch',
@@ -27,8 +28,8 @@ const MORNING = buildReminder({ id: 'morning', weekdays: [1] })
 const FULL_RESCHEDULE = ['cancel lunch.0', 'cancel lunch.3', 'schedule lunch.0', 'schedule lunch.3']
 
 /** A new process has a new context on the same database and device. */
-function relaunch(context: TestContext) {
-    return syncDevice({ ...context })
+async function relaunch(context: TestContext) {
+    return syncDevice(await openContext(context.services))
 }
 
 describe('weekly triggers', () => {

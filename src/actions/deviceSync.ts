@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex'
+import type { Mutex } from 'async-mutex'
 import type { DeviceStateKey } from '../db/deviceStateTable'
 import type { TableName, Transaction } from '../db/tables'
 import type { NotificationRequest } from '../domain/notification'
@@ -12,7 +12,7 @@ import type { ActionContext } from './context'
 import { loadNotificationPlan, STATUS_NOTIFICATION_ID, type TriggerGroup } from './notificationPlan'
 import { syncTriggers, type TriggerSyncResult } from './triggerSync'
 
-interface SyncState {
+export interface SyncState {
     mutex: Mutex
     /** The JSON of the plan that the last sync applied. */
     planJson: string | null
@@ -29,18 +29,6 @@ const PLAN_TABLES: readonly TableName[] = [
     'reminders',
     'settings',
 ]
-
-const syncStates = new WeakMap<ActionContext, SyncState>()
-
-function getSyncState(context: ActionContext): SyncState {
-    const state = syncStates.get(context) ?? {
-        mutex: new Mutex(),
-        planJson: null,
-        labelsJson: null,
-    }
-    syncStates.set(context, state)
-    return state
-}
 
 function isSameJson(first: unknown, second: unknown): boolean {
     return JSON.stringify(first) === JSON.stringify(second)
@@ -102,7 +90,7 @@ async function syncPresentedNotifications(
 /** Resolves with whether a reminder has newly failed to be scheduled. */
 function runSync(context: ActionContext, mode: SyncMode): Promise<boolean> {
     const { services } = context
-    const state = getSyncState(context)
+    const state = context.syncState
     return state.mutex.runExclusive(async () => {
         const plan = await loadNotificationPlan(context)
         const planJson = JSON.stringify(plan)
@@ -131,7 +119,7 @@ export async function syncDevice(context: ActionContext): Promise<void> {
 
 /** Cancels every scheduled notification and dismisses every presented one. */
 export function clearNotifications(context: ActionContext): Promise<void> {
-    const state = getSyncState(context)
+    const state = context.syncState
     return state.mutex.runExclusive(() => {
         state.planJson = null
         return context.services.scheduler.clear()

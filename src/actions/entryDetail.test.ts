@@ -1,18 +1,9 @@
-import { buildActivity, buildEntry } from '../../test/builders'
+import { buildActivity, buildEntry, buildTodayEntry, getTodayInstant } from '../../test/builders'
 import { createTestContext, listAllEntries } from '../../test/context'
 import { parseTime, setTimeZone } from '../../test/time'
 import { MINUTE_MS } from '../domain/duration'
-import type { TimeEntry } from '../domain/types'
 import { loadEntryDetail, previewEntryTimes, updateEntry } from './entryDetail'
 import { saveNoteDrafts, setNoteDraft } from './noteDraft'
-
-function getInstant(time: string) {
-    return parseTime(`2026-06-10 ${time}`)
-}
-
-function buildTodayEntry(start: string, end: string | null, fields: Partial<TimeEntry> = {}) {
-    return buildEntry({ start: `2026-06-10 ${start}`, end: end && `2026-06-10 ${end}`, ...fields })
-}
 
 describe('loadEntryDetail', () => {
     it('returns null for an unknown id', async () => {
@@ -38,7 +29,7 @@ describe('loadEntryDetail', () => {
 
         const detail = await loadEntryDetail(context, { id: entry.id })
 
-        expect(detail?.overlappingStartAt).toBe(getInstant('10:30'))
+        expect(detail?.overlappingStartAt).toBe(getTodayInstant('10:30'))
     })
 
     it('marks no overlap on an entry of zero length', async () => {
@@ -63,7 +54,7 @@ describe('previewEntryTimes', () => {
     it('checks a changed start against the stored end', async () => {
         const entry = buildTodayEntry('09:00', '11:00')
         const context = await createTestContext({ entries: [entry] })
-        const changes = { startAt: getInstant('11:30') }
+        const changes = { startAt: getTodayInstant('11:30') }
 
         const result = await previewEntryTimes(context, { entry, changes })
 
@@ -98,7 +89,7 @@ describe('updateEntry', () => {
         expect(await context.repository.entries.get(entry.id)).toEqual({
             ...entry,
             ...changes,
-            updatedAt: getInstant('15:00'),
+            updatedAt: getTodayInstant('15:00'),
         })
     })
 
@@ -109,7 +100,7 @@ describe('updateEntry', () => {
         const entry = buildTodayEntry('09:00', '11:00', { source })
         const context = await createTestContext({ entries: [entry] })
 
-        await updateEntry(context, { id: entry.id, changes: { endAt: getInstant('12:00') } })
+        await updateEntry(context, { id: entry.id, changes: { endAt: getTodayInstant('12:00') } })
 
         expect(await listAllEntries(context)).toMatchObject([{ isTimeEdited: expected }])
     })
@@ -118,7 +109,7 @@ describe('updateEntry', () => {
         const entry = buildTodayEntry('09:00', '11:00')
         const entries = [entry, buildTodayEntry('12:00', '13:00')]
         const context = await createTestContext({ entries })
-        const changes = { endAt: getInstant('12:30'), note: 'Longer' }
+        const changes = { endAt: getTodayInstant('12:30'), note: 'Longer' }
 
         const result = await updateEntry(context, { id: entry.id, changes })
 
@@ -131,9 +122,9 @@ describe('updateEntry', () => {
         const entries = [entry, buildTodayEntry('12:00:29', '13:00')]
         const context = await createTestContext({ entries })
 
-        await updateEntry(context, { id: entry.id, changes: { endAt: getInstant('12:00') } })
+        await updateEntry(context, { id: entry.id, changes: { endAt: getTodayInstant('12:00') } })
 
-        expect((await listAllEntries(context))[0]?.endAt).toBe(getInstant('12:00:29'))
+        expect((await listAllEntries(context))[0]?.endAt).toBe(getTodayInstant('12:00:29'))
     })
 
     it('closes the open entry without a clock-out stamp when it gets an end', async () => {
@@ -141,7 +132,7 @@ describe('updateEntry', () => {
         const settings = { locationEnabled: true }
         const context = await createTestContext({ entries: [entry], settings })
 
-        await updateEntry(context, { id: entry.id, changes: { endAt: getInstant('12:00') } })
+        await updateEntry(context, { id: entry.id, changes: { endAt: getTodayInstant('12:00') } })
 
         expect(await listAllEntries(context)).toMatchObject([
             { status: 'closed', endReason: 'clockOut', outLocationStatus: 'off' },
@@ -181,10 +172,10 @@ describe('updateEntry', () => {
         const entry = buildTodayEntry('09:00', null)
         const context = await createTestContext({ entries: [entry] })
 
-        await updateEntry(context, { id: entry.id, changes: { startAt: getInstant('08:00') } })
+        await updateEntry(context, { id: entry.id, changes: { startAt: getTodayInstant('08:00') } })
 
         expect(await listAllEntries(context)).toMatchObject([
-            { status: 'open', startAt: getInstant('08:00'), endAt: null },
+            { status: 'open', startAt: getTodayInstant('08:00'), endAt: null },
         ])
     })
 
@@ -192,7 +183,7 @@ describe('updateEntry', () => {
         const entry = buildTodayEntry('09:00', '12:00', { endReason: 'break' })
         const context = await createTestContext({ entries: [entry] })
 
-        await updateEntry(context, { id: entry.id, changes: { endAt: getInstant('11:45') } })
+        await updateEntry(context, { id: entry.id, changes: { endAt: getTodayInstant('11:45') } })
 
         expect(await listAllEntries(context)).toMatchObject([{ endReason: 'break' }])
     })
@@ -211,7 +202,7 @@ describe('updateEntry', () => {
         const entry = buildTodayEntry('09:00', '11:00', { tzOffsetMin: 120 })
         const context = await createTestContext({ entries: [entry] })
 
-        await updateEntry(context, { id: entry.id, changes: { startAt: getInstant('08:00') } })
+        await updateEntry(context, { id: entry.id, changes: { startAt: getTodayInstant('08:00') } })
 
         expect(await listAllEntries(context)).toMatchObject([{ tzOffsetMin: 120 }])
     })

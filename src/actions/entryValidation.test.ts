@@ -1,22 +1,14 @@
-import { buildEntry } from '../../test/builders'
+import { buildEntry, buildTodayEntry, getTodayInstant } from '../../test/builders'
 import { createTestContext } from '../../test/context'
 import { parseTime } from '../../test/time'
 import type { TimeProposal } from '../domain/entryValidation'
 import type { TimeEntry } from '../domain/types'
 import { validateEntryTimes } from './entryValidation'
 
-function getInstant(time: string) {
-    return parseTime(`2026-06-10 ${time}`)
-}
-
-function buildTodayEntry(start: string, end: string | null) {
-    return buildEntry({ start: `2026-06-10 ${start}`, end: end && `2026-06-10 ${end}` })
-}
-
 function buildProposal(start: string, end: string | null): TimeProposal {
     return {
-        startAt: getInstant(start),
-        endAt: end === null ? null : getInstant(end),
+        startAt: getTodayInstant(start),
+        endAt: end === null ? null : getTodayInstant(end),
         source: 'manual',
     }
 }
@@ -27,7 +19,7 @@ function buildValidResult(start: string, end: string | null) {
 }
 
 function buildOverlapResult(time: string) {
-    return { status: 'invalid', error: { kind: 'overlap', otherStartAt: getInstant(time) } }
+    return { status: 'invalid', error: { kind: 'overlap', otherStartAt: getTodayInstant(time) } }
 }
 
 async function validateProposal(

@@ -1,4 +1,10 @@
-import { buildActivity, buildEntry, buildPayRate, WORK_ID } from '../../test/builders'
+import {
+    buildActivity,
+    buildEntry,
+    buildPayRate,
+    OVERTIME_RATE,
+    WORK_ID,
+} from '../../test/builders'
 import { createTestContext } from '../../test/context'
 import { parseTime, setTimeZone } from '../../test/time'
 import { getSharedContent, listDisplayedRows, readSharedWorkbook } from '../../test/workbook'
@@ -29,11 +35,6 @@ const STAMPS = {
     outLat: 0,
     outLng: 0,
 }
-const OVERTIME_RATE = buildPayRate({
-    hourlyRateMinorUnits: 1200,
-    overtimeThresholdMinutes: 2400,
-    overtimeMultiplierPercent: 150,
-})
 
 function buildMorning(fields = {}) {
     return buildEntry({ start: '2026-06-08 09:00', end: '2026-06-08 11:20', ...fields })

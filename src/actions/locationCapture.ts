@@ -10,7 +10,7 @@ export interface StampTarget {
     end: 'in' | 'out'
 }
 
-interface Capture {
+export interface Capture {
     targets: readonly StampTarget[]
     tapAt: number
 }
@@ -20,14 +20,6 @@ type CaptureResult = LocationFix | 'denied'
 const FIX_TIMEOUT_MS = 10 * SECOND_MS
 /** A device may answer with a cached position. One measured this long before the tap is stale. */
 const MAX_FIX_AGE_MS = 30 * SECOND_MS
-
-const pendingCapturesByContext = new WeakMap<ActionContext, Set<Capture>>()
-
-function getPendingCaptures(context: ActionContext): Set<Capture> {
-    const captures = pendingCapturesByContext.get(context) ?? new Set<Capture>()
-    pendingCapturesByContext.set(context, captures)
-    return captures
-}
 
 async function requestFix(location: LocationProvider): Promise<CaptureResult> {
     let permission = await location.getPermission()
@@ -77,7 +69,7 @@ async function writeStamps(
  */
 export async function captureLocation(context: ActionContext, capture: Capture): Promise<void> {
     const { repository, services } = context
-    const pendingCaptures = getPendingCaptures(context)
+    const { pendingCaptures } = context
     pendingCaptures.add(capture)
     const timeoutId = setTimeout(() => pendingCaptures.delete(capture), FIX_TIMEOUT_MS)
 
@@ -102,5 +94,5 @@ export async function captureLocation(context: ActionContext, capture: Capture):
 
 /** Discards the result of every fix that has been requested and not yet stored. */
 export function dropPendingFixes(context: ActionContext): void {
-    getPendingCaptures(context).clear()
+    context.pendingCaptures.clear()
 }

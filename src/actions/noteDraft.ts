@@ -8,18 +8,9 @@ export interface NoteDraft {
     isPrivate: boolean
 }
 
-// Drafts are held here, not in the screen, so that a clock command from any path stores them.
-const draftsByContext = new WeakMap<ActionContext, Map<string, NoteDraft>>()
-
-function getDrafts(context: ActionContext): Map<string, NoteDraft> {
-    const drafts = draftsByContext.get(context) ?? new Map<string, NoteDraft>()
-    draftsByContext.set(context, drafts)
-    return drafts
-}
-
 /** Holds `draft` in memory until `saveNoteDrafts` or the next clock command stores it. */
 export function setNoteDraft(context: ActionContext, draft: NoteDraft): void {
-    getDrafts(context).set(draft.entryId, draft)
+    context.noteDrafts.set(draft.entryId, draft)
 }
 
 /** Runs `callback` in a transaction that first stores the drafts. After a rollback they stay pending. */
@@ -27,7 +18,7 @@ export async function runWithNoteDrafts<Result>(
     context: ActionContext,
     callback: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-    const drafts = getDrafts(context)
+    const drafts = context.noteDrafts
     const savedDrafts = [...drafts.values()]
 
     const result = await context.repository.runTransaction(async (transaction) => {
@@ -49,5 +40,5 @@ export async function runWithNoteDrafts<Result>(
 }
 
 export async function saveNoteDrafts(context: ActionContext): Promise<void> {
-    if (getDrafts(context).size > 0) await runWithNoteDrafts(context, () => Promise.resolve())
+    if (context.noteDrafts.size > 0) await runWithNoteDrafts(context, () => Promise.resolve())
 }

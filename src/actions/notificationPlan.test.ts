@@ -10,6 +10,7 @@ import {
 import { parseTime } from '../../test/time'
 import { syncDevice } from './deviceSync'
 import { updateClockAlerts } from './reminders'
+import { openContext } from './startup'
 
 const STUDIO = buildActivity({ name: 'Studio' })
 
@@ -123,7 +124,7 @@ describe('status notification', () => {
         })
         scheduler.presented = []
 
-        await syncDevice({ ...context })
+        await syncDevice(await openContext(context.services))
 
         expect(scheduler.presented).toMatchObject([{ body: 'Studio, since 08:30' }])
     })

@@ -14,7 +14,7 @@ import type { Localization } from '../i18n/localization'
 import type { SchedulerLabels } from '../services/scheduler'
 import { runWithAlertState } from './alertState'
 import type { ActionContext } from './context'
-import { loadLocalization } from './settings'
+import { loadLocalization } from './localization'
 
 export const STATUS_NOTIFICATION_ID = 'status'
 

@@ -5,7 +5,7 @@ import type { QuickAction, QuickActionEvent } from '../services/quickActions'
 import type { ClockCommand } from './clockCommand'
 import { loadClockState } from './clockState'
 import type { ActionContext } from './context'
-import { loadLocalization } from './settings'
+import { loadLocalization } from './localization'
 
 /** Works once. That stops a launch event that is delivered again, and an intent forged by another app. */
 const NONCE_KEY: DeviceStateKey<string | null> = { name: 'quickActionNonce', defaultValue: null }

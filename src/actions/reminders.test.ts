@@ -29,17 +29,37 @@ const LUNCH_FIELDS: ReminderFields = {
 const LUNCH = buildReminder({ ...LUNCH_FIELDS, id: 'lunch' })
 
 describe('saveReminder', () => {
-    it('stores a new reminder enabled, with a trimmed label and sorted unique weekdays', async () => {
+    it('stores a new reminder enabled', async () => {
         const context = await createTestContext()
 
         await saveReminder(context, {
             id: null,
-            fields: { ...LUNCH_FIELDS, label: ' Lunch ', weekdays: [3, 0, 3] },
+            fields: LUNCH_FIELDS,
         })
 
-        expect(await context.repository.reminders.list()).toMatchObject([
-            { label: 'Lunch', weekdays: [0, 3], enabled: true },
-        ])
+        expect(await context.repository.reminders.list()).toMatchObject([{ enabled: true }])
+    })
+
+    it('trims the label', async () => {
+        const context = await createTestContext()
+
+        await saveReminder(context, {
+            id: null,
+            fields: { ...LUNCH_FIELDS, label: ' Lunch ' },
+        })
+
+        expect(await context.repository.reminders.list()).toMatchObject([{ label: 'Lunch' }])
+    })
+
+    it('sorts the weekdays and removes duplicates', async () => {
+        const context = await createTestContext()
+
+        await saveReminder(context, {
+            id: null,
+            fields: { ...LUNCH_FIELDS, weekdays: [3, 0, 3] },
+        })
+
+        expect(await context.repository.reminders.list()).toMatchObject([{ weekdays: [0, 3] }])
     })
 
     it('refuses a reminder without weekdays', async () => {

@@ -1,5 +1,4 @@
 import type { Settings } from '../domain/types'
-import { createLocalization, type Localization } from '../i18n/localization'
 import type { ActionContext } from './context'
 
 export function updateSettings(
@@ -7,12 +6,4 @@ export function updateSettings(
     changes: Partial<Settings>,
 ): Promise<void> {
     return repository.runTransaction((transaction) => transaction.settings.update(changes))
-}
-
-/** For text that actions produce outside React: notifications, workbooks and shared notes. */
-export async function loadLocalization({
-    repository,
-    services,
-}: ActionContext): Promise<Localization> {
-    return createLocalization(await repository.settings.get(), services.locale.getLocale())
 }

@@ -2,7 +2,7 @@ import { BACKUP_MIME_TYPE, formatBackupFileName } from '../formats/backup'
 import { createBackupFile } from './backupFile'
 import { LAST_BACKUP_AT_KEY } from './backupState'
 import type { ActionContext, ProgressListener } from './context'
-import { loadLocalization } from './settings'
+import { loadLocalization } from './localization'
 
 export interface CachedBackup {
     uri: string

@@ -3,8 +3,8 @@ import { splitAtBoundaries } from '../domain/allocation'
 import { getPeriodRange } from '../domain/period'
 import { formatNoteLine } from '../formats/sharedNotes'
 import type { ActionContext } from './context'
+import { loadLocalization } from './localization'
 import { formatPeriodName, type PeriodSelection } from './periodSelection'
-import { loadLocalization } from './settings'
 
 /** Android fails on an intent near 1 MB, and messaging apps truncate text well before that. */
 const MAX_SHARED_TEXT_LENGTH = 50_000

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex'
 import { openRepository } from '../db/repository'
 import type { Transaction } from '../db/tables'
 import { ACTIVITY_COLORS, createActivity } from '../domain/activity'
@@ -35,5 +36,12 @@ export async function openContext(services: Services): Promise<ActionContext> {
     if (!(await repository.settings.exists())) {
         await repository.runTransaction((transaction) => insertInitialData(transaction, services))
     }
-    return { repository, services }
+    return {
+        repository,
+        services,
+        noteDrafts: new Map(),
+        pendingCaptures: new Set(),
+        syncState: { mutex: new Mutex(), planJson: null, labelsJson: null },
+        backupMutex: new Mutex(),
+    }
 }

@@ -11,13 +11,13 @@ import { ConfirmDialog } from './ConfirmDialog'
 interface DeleteEntryDialogProps {
     entry: TimeEntry
     /** Called when the user cancels or confirms. */
-    onClose: () => void
+    onDismiss: () => void
     onDeleted?: () => void
 }
 
 export function DeleteEntryDialog({
     entry,
-    onClose,
+    onDismiss,
     onDeleted,
 }: Readonly<DeleteEntryDialogProps>): ReactNode {
     const localization = useLocalization()
@@ -27,7 +27,7 @@ export function DeleteEntryDialog({
     const activity = useActivity(entry.activityId)
 
     async function confirmDeletion(): Promise<void> {
-        onClose()
+        onDismiss()
         const { isSuccess } = await runAction(
             (context) => deleteEntry(context, entry.id),
             t('entryForm.delete.failed'),
@@ -47,7 +47,7 @@ export function DeleteEntryDialog({
             })}
             confirmLabel={t('common.delete')}
             onConfirm={() => void confirmDeletion()}
-            onDismiss={onClose}
+            onDismiss={onDismiss}
         />
     )
 }

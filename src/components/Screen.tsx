@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { Text } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useLocalization } from '../context/localization'
-import { useAppStoreApi } from '../store/appStore'
+import { useAppStore } from '../store/appStore'
 import { useAppTheme } from '../theme/theme'
 import { FAB_CLEARANCE, SPACING } from '../theme/tokens'
 import { IconButton } from './IconButton'
@@ -42,15 +42,15 @@ export function Screen({
     // The tab bar already covers the bottom inset of a tab.
     const bottomInset = navigation ? insets.bottom : 0
 
-    const store = useAppStoreApi()
+    const setBottomBarHeight = useAppStore((state) => state.setBottomBarHeight)
     const isFocused = useIsFocused()
     const bottomBarHeight =
         (navigation ? 0 : TAB_BAR_HEIGHT) +
         (footer ? footerHeight : 0) +
         (fab ? FAB_CLEARANCE - SPACING.lg : 0)
     useEffect(() => {
-        if (isFocused) store.setState({ bottomBarHeight })
-    }, [store, isFocused, bottomBarHeight])
+        if (isFocused) setBottomBarHeight(bottomBarHeight)
+    }, [setBottomBarHeight, isFocused, bottomBarHeight])
 
     return (
         <View

@@ -30,10 +30,10 @@ export function pickLeastUsedColor(activities: readonly Pick<Activity, 'color'>[
 }
 
 export function createActivity(
-    fields: Pick<Activity, 'id' | 'name' | 'color'>,
+    fields: Pick<Activity, 'id' | 'name' | 'color'> & Partial<Pick<Activity, 'isIncludedInTarget'>>,
     nowMs: number,
 ): Activity {
-    return { ...fields, archived: false, isIncludedInTarget: true, createdAt: nowMs }
+    return { isIncludedInTarget: true, ...fields, archived: false, createdAt: nowMs }
 }
 
 export function listActiveActivities(activities: readonly Activity[]): Activity[] {

@@ -1,17 +1,12 @@
-import { buildEntry } from '../../test/builders'
+import { buildTodayEntry } from '../../test/builders'
 import { parseTime } from '../../test/time'
 import { MINUTE_MS } from './duration'
 import { findEntryRelations } from './entryRelations'
 
 const NOW_MS = parseTime('2026-06-10 23:00')
 
-function buildEntryToday(id, start, end, fields = {}) {
-    return buildEntry({
-        id,
-        start: `2026-06-10 ${start}`,
-        end: end && `2026-06-10 ${end}`,
-        ...fields,
-    })
+function buildEntryWithId(id, start, end, fields = {}) {
+    return buildTodayEntry(start, end, { id, ...fields })
 }
 
 describe('findEntryRelations', () => {
@@ -24,8 +19,8 @@ describe('findEntryRelations', () => {
         'for %s (%s, resumed at %s) finds the breaks %j',
         (_title, endReason, start, expectedBreaks) => {
             const entries = [
-                buildEntryToday('first', '08:00', '09:00', { endReason }),
-                buildEntryToday('second', start, '18:00'),
+                buildEntryWithId('first', '08:00', '09:00', { endReason }),
+                buildEntryWithId('second', start, '18:00'),
             ]
 
             expect([...findEntryRelations(entries, NOW_MS).breakMsByEntryId]).toEqual(
@@ -36,10 +31,10 @@ describe('findEntryRelations', () => {
 
     it('marks every entry inside a longer one, and not the one that touches it', () => {
         const entries = [
-            buildEntryToday('long', '08:00', '12:00'),
-            buildEntryToday('early', '09:00', '09:30'),
-            buildEntryToday('late', '11:00', '11:30'),
-            buildEntryToday('touching', '12:00', '13:00'),
+            buildEntryWithId('long', '08:00', '12:00'),
+            buildEntryWithId('early', '09:00', '09:30'),
+            buildEntryWithId('late', '11:00', '11:30'),
+            buildEntryWithId('touching', '12:00', '13:00'),
         ]
 
         expect([...findEntryRelations(entries, NOW_MS).overlappingEntryIds]).toEqual([
@@ -51,8 +46,8 @@ describe('findEntryRelations', () => {
 
     it('does not mark a zero-length entry', () => {
         const entries = [
-            buildEntryToday('long', '08:00', '12:00'),
-            buildEntryToday('empty', '09:00', '09:00'),
+            buildEntryWithId('long', '08:00', '12:00'),
+            buildEntryWithId('empty', '09:00', '09:00'),
         ]
 
         expect(findEntryRelations(entries, NOW_MS).overlappingEntryIds.size).toBe(0)
@@ -60,8 +55,8 @@ describe('findEntryRelations', () => {
 
     it('treats the open entry as running to now', () => {
         const entries = [
-            buildEntryToday('open', '08:00', null),
-            buildEntryToday('closed', '09:00', '10:00'),
+            buildEntryWithId('open', '08:00', null),
+            buildEntryWithId('closed', '09:00', '10:00'),
         ]
 
         expect([...findEntryRelations(entries, NOW_MS).overlappingEntryIds]).toEqual([

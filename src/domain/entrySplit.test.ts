@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { buildEntry } from '../../test/builders'
+import { buildEntry, buildTodayRange } from '../../test/builders'
 import { parseTime } from '../../test/time'
 import { DAY_MS } from './duration'
 import { getDurationMs } from './entry'
@@ -12,10 +12,6 @@ import type { TimeEntry } from './types'
 const PROPERTY_OPTIONS = { seed: 20261101, numRuns: 200 }
 const NOW_MS = Date.UTC(2027, 0, 1)
 const lengthMs = fc.integer({ min: 1, max: DAY_MS })
-
-function buildRange(start: string, end: string) {
-    return { startAt: parseTime(`2026-06-10 ${start}`), endAt: parseTime(`2026-06-10 ${end}`) }
-}
 
 /** The entries of the properties lie around the end of October and the clock change of Nov 1. */
 function buildAutumnEntry(offsetMs: number, durationMs: number) {
@@ -72,7 +68,7 @@ describe('suggestSplitTime', () => {
         ['09:00', '09:20', '09:10'],
         ['09:00:10', '09:01:20', '09:01'],
     ])('splits %s–%s at %s', (start, end, expectedTime) => {
-        expect(suggestSplitTime(buildRange(start, end))).toBe(
+        expect(suggestSplitTime(buildTodayRange(start, end))).toBe(
             parseTime(`2026-06-10 ${expectedTime}`),
         )
     })
@@ -83,10 +79,10 @@ describe('suggestBreak', () => {
         ['08:00', '16:00', '12:00', '12:30'],
         ['09:00', '10:00', '09:30', '09:45'],
     ])('in %s–%s suggests %s–%s', (start, end, expectedStart, expectedEnd) => {
-        const input = suggestBreak(buildRange(start, end))
+        const input = suggestBreak(buildTodayRange(start, end))
 
         expect(resolveTimePair(input.start, input.end)).toEqual(
-            buildRange(expectedStart, expectedEnd),
+            buildTodayRange(expectedStart, expectedEnd),
         )
     })
 })

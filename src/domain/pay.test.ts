@@ -1,5 +1,5 @@
 import fc from 'fast-check'
-import { buildEntry, buildPayRate, WORK_ID } from '../../test/builders'
+import { buildEntry, buildPayRate, OVERTIME_RATE, WORK_ID } from '../../test/builders'
 import { parseTime } from '../../test/time'
 import { HOUR_MS, MINUTE_MS } from './duration'
 import { allocatePayToEntries, buildPayReport, getPayRange } from './pay'
@@ -8,11 +8,6 @@ import { ROUNDING_OPTIONS } from './types'
 const JUNE = { kind: 'monthly', startDate: '2026-06-01', endDate: '2026-06-30' }
 const JULY = { kind: 'monthly', startDate: '2026-07-01', endDate: '2026-07-31' }
 const RATE_100 = buildPayRate({ hourlyRateMinorUnits: 10000 })
-const OVERTIME_RATE = buildPayRate({
-    hourlyRateMinorUnits: 1200,
-    overtimeThresholdMinutes: 2400,
-    overtimeMultiplierPercent: 150,
-})
 
 function buildInput(fields) {
     const nowMs = parseTime('2027-01-01 00:00')

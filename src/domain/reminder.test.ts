@@ -2,11 +2,11 @@ import { findReminderFieldError, listWeekdays } from './reminder'
 
 describe('findReminderFieldError', () => {
     it.each([
-        ['an empty label', '', [1], null],
-        ['40 characters between spaces', ` ${'x'.repeat(40)} `, [1], null],
-        ['41 characters', 'x'.repeat(41), [1], 'labelTooLong'],
-        ['no weekday', 'Lunch', [], 'noWeekday'],
-    ])('checks %s', (_title, label, weekdays, expected) => {
+        ['accepts an empty label', '', [1], null],
+        ['accepts 40 characters between spaces', ` ${'x'.repeat(40)} `, [1], null],
+        ['refuses 41 characters', 'x'.repeat(41), [1], 'labelTooLong'],
+        ['refuses no weekday', 'Lunch', [], 'noWeekday'],
+    ])('%s', (_title, label, weekdays, expected) => {
         expect(findReminderFieldError({ label, weekdays })).toBe(expected)
     })
 })

@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync'
-import { buildRange, CSV_SAMPLE_NAMES, parseCsvLines, readCsvSample } from '../../test/csvFiles'
+import { buildRange } from '../../test/builders'
+import { CSV_SAMPLE_NAMES, parseCsvLines, readCsvSample } from '../../test/csvFiles'
 import { parseEntryCsv, parseEntryCsvInSteps } from './entryCsv'
 
 const HEADER = 'Date,Activity,Start,End,Note'

@@ -30,6 +30,8 @@ export interface AppState extends Snapshot {
     /** Each of these two returns the function that undoes it. */
     postponeReload: () => () => void
     registerDialog: () => () => void
+    invalidateQueries: () => void
+    setBottomBarHeight: (height: number) => void
     showToast: (toast: Toast) => void
     hideToast: () => void
     choosePeriod: (choice: PeriodChoice) => void
@@ -64,6 +66,12 @@ export function createAppStore(context: ActionContext, snapshot: Snapshot): AppS
         clockPrompt: null,
         postponeReload: () => incrementCount(set, 'reloadBlockerCount'),
         registerDialog: () => incrementCount(set, 'openDialogCount'),
+        invalidateQueries: () => {
+            set((state) => ({ revision: state.revision + 1 }))
+        },
+        setBottomBarHeight: (bottomBarHeight) => {
+            set({ bottomBarHeight })
+        },
         showToast: (toast) => {
             set({ toast })
         },

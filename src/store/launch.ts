@@ -16,6 +16,7 @@ export async function launchApp(services: Services): Promise<Launch> {
         services.files.clearCache().catch(() => undefined)
         return { store }
     } catch (error) {
+        // Compared by name because the store may not import the error class from `db`.
         const isTooNew = error instanceof Error && error.name === 'DatabaseTooNewError'
         return { failure: isTooNew ? 'tooNew' : 'unreadable' }
     }

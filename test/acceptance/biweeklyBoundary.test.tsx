@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry } from '../builders'
-import { flushEffects, renderApp } from '../renderApp'
+import { pressButton, pressControl } from '../interactions'
+import { renderApp } from '../renderApp'
 
 it('acceptance check 8: an entry on day 15 is in the second biweekly block, not the first', async () => {
     const app = await renderApp({
@@ -10,14 +11,12 @@ it('acceptance check 8: an entry on day 15 is in the second biweekly block, not 
     })
     await app.openTab('Reports')
 
-    await app.user.press(screen.getByRole('radio', { name: 'Biweekly' }))
-    await flushEffects()
+    await pressControl(app, 'radio', 'Biweekly')
 
     expect(screen.getByRole('heading', { name: 'Jun 15 – Jun 28, 2026' })).toBeOnTheScreen()
     expect(screen.getByRole('heading', { name: 'Total 2:00' })).toBeOnTheScreen()
 
-    await app.user.press(screen.getByRole('button', { name: 'Previous period' }))
-    await flushEffects()
+    await pressButton(app, 'Previous period')
 
     expect(screen.getByRole('heading', { name: 'Jun 1 – Jun 14, 2026' })).toBeOnTheScreen()
     expect(screen.getByText('No hours in this period')).toBeOnTheScreen()

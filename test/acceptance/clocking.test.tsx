@@ -1,14 +1,13 @@
 import { screen } from '@testing-library/react-native'
 import { MINUTE_MS } from '../../src/domain/duration'
 import { listAllEntries } from '../context'
-import { pressButton } from '../pressButton'
-import { flushEffects, renderWithContext, renderApp, type TestApp } from '../renderApp'
+import { pressButton, pressControl } from '../interactions'
+import { renderWithContext, renderApp, type TestApp } from '../renderApp'
 import { parseTime } from '../time'
 
 async function toggleLocationCapture(app: TestApp) {
     await app.openTab('Settings')
-    await app.user.press(screen.getByRole('switch', { name: /^Location capture/ }))
-    await flushEffects()
+    await pressControl(app, 'switch', /^Location capture/)
     await app.openTab('Clock')
 }
 

@@ -1,8 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry } from '../builders'
 import { listAllEntries } from '../context'
-import { fillField } from '../fillField'
-import { pressButton } from '../pressButton'
+import { fillField, pressButton } from '../interactions'
 import { renderApp, type TestApp } from '../renderApp'
 import { parseTime } from '../time'
 

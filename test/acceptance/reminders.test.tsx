@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { getItem } from '../../src/domain/array'
+import { pressButton } from '../interactions'
 import { flushEffects, renderApp } from '../renderApp'
 
 it('acceptance check 9: a clock-out reminder one minute ahead arrives and opens Clock', async () => {
@@ -9,8 +10,7 @@ it('acceptance check 9: a clock-out reminder one minute ahead arrives and opens 
     await fireEvent.changeText(await screen.findByLabelText('Time'), '15:01')
     await app.user.press(screen.getByRole('radio', { name: 'Clock out' }))
     await app.user.press(screen.getByRole('radio', { name: 'Notification' }))
-    await app.user.press(screen.getByRole('button', { name: 'Save' }))
-    await flushEffects()
+    await pressButton(app, 'Save')
     expect(screen.getByText('Next: today at 15:01')).toBeOnTheScreen()
 
     await app.advanceTime(60_000)

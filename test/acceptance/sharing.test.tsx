@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native'
 import { buildEntry } from '../builders'
-import { flushEffects, renderApp } from '../renderApp'
+import { pressButton, pressControl } from '../interactions'
+import { renderApp } from '../renderApp'
 import { listDisplayedRows, readSharedWorkbook } from '../workbook'
 
 it('acceptance check 10: a month with three entries exports three rows, totals and Summary', async () => {
@@ -12,11 +12,9 @@ it('acceptance check 10: a month with three entries exports three rows, totals a
         ],
     })
     await app.openTab('Reports')
-    await app.user.press(screen.getByRole('radio', { name: 'Monthly' }))
-    await flushEffects()
+    await pressControl(app, 'radio', 'Monthly')
 
-    await app.user.press(screen.getByRole('button', { name: 'Export' }))
-    await flushEffects()
+    await pressButton(app, 'Export')
 
     const workbook = readSharedWorkbook(app.services)
     expect(app.services.sharing.sharedFiles[0].uri).toMatch(/\.xlsx$/)
@@ -40,8 +38,7 @@ it('acceptance check 11: two notes in the week reach the share sheet as two line
     })
     await app.openTab('Reports')
 
-    await app.user.press(screen.getByRole('button', { name: 'Share notes' }))
-    await flushEffects()
+    await pressButton(app, 'Share notes')
 
     expect(app.services.sharing.sharedTexts).toEqual([
         'Jun 8, 2026 · Work · 09:00–11:00 · Inventory\nJun 9, 2026 · Work · 13:00–14:30 · Client call',

@@ -9,7 +9,8 @@ import { MINUTE_MS } from '../../src/domain/duration'
 import { getLocalDate } from '../../src/domain/localDate'
 import { getPeriod, getPeriodRange } from '../../src/domain/period'
 import { buildActivity, buildReminder, WORK_ID } from '../builders'
-import { createTestContext, listAllEntries } from '../context'
+import { listAllEntries } from '../context'
+import { createPermittedContext } from '../notifications'
 import { ReferenceModel } from './referenceModel'
 
 const SEED = 20270110
@@ -23,8 +24,7 @@ function failOnSyncError() {
 
 async function createSimulation() {
     const studio = buildActivity({ name: 'Studio' })
-    const context = await createTestContext({ now: '2026-03-01 08:00', activities: [studio] })
-    context.services.scheduler.permissions.notifications = 'granted'
+    const context = await createPermittedContext({ now: '2026-03-01 08:00', activities: [studio] })
     const random = createRandom(SEED)
     const pickItem = (items) => items[random.nextInteger(0, items.length - 1)]
     return {

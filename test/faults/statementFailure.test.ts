@@ -30,7 +30,14 @@ import {
 import { updateSettings } from '../../src/actions/settings'
 import { insertBreak, splitEntry } from '../../src/actions/splitEntry'
 import { createBackupText, restoreContent } from '../backupData'
-import { buildActivity, buildEntry, buildPayRate, buildReminder, WORK_ID } from '../builders'
+import {
+    buildActivity,
+    buildEntry,
+    buildPayRate,
+    buildRange,
+    buildReminder,
+    WORK_ID,
+} from '../builders'
 import { createTestContext } from '../context'
 import { parseTime } from '../time'
 import { getChecksum } from './checksum'
@@ -51,10 +58,6 @@ const BREAK_ENTRY = buildEntry({
     end: '2026-06-10 14:30',
     endReason: 'break',
 })
-
-function getRange(start, end) {
-    return { startAt: parseTime(start), endAt: parseTime(end) }
-}
 
 function runCommand(command) {
     return (context) => runClockCommand(context, command)
@@ -89,8 +92,8 @@ const WRITE_ACTIONS = [
         'add hours',
         (context) =>
             saveManualEntry(context, {
-                range: getRange('2026-06-08 09:00', '2026-06-08 17:00'),
-                breakRange: getRange('2026-06-08 12:00', '2026-06-08 12:30'),
+                range: buildRange('2026-06-08 09:00', '2026-06-08 17:00'),
+                breakRange: buildRange('2026-06-08 12:00', '2026-06-08 12:30'),
                 activityId: WORK_ID,
                 noteText: '',
                 isNotePrivate: false,
@@ -114,7 +117,7 @@ const WRITE_ACTIONS = [
         (context) =>
             insertBreak(context, {
                 id: AFTERNOON.id,
-                breakRange: getRange('2026-06-09 15:00', '2026-06-09 15:15'),
+                breakRange: buildRange('2026-06-09 15:00', '2026-06-09 15:15'),
             }),
     ],
     ['delete an entry', (context) => deleteEntry(context, AFTERNOON.id)],
@@ -180,7 +183,7 @@ const WRITE_ACTIONS = [
                     line: 2,
                     activityName: 'Imported',
                     note: null,
-                    ...getRange('2026-06-01 09:00', '2026-06-01 10:00'),
+                    ...buildRange('2026-06-01 09:00', '2026-06-01 10:00'),
                 },
             ]),
     ],

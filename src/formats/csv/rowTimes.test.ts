@@ -1,4 +1,5 @@
-import { buildRange, parseCsvLines } from '../../../test/csvFiles'
+import { buildRange } from '../../../test/builders'
+import { parseCsvLines } from '../../../test/csvFiles'
 import { parseTime, setTimeZone } from '../../../test/time'
 import { MINUTE_MS } from '../../domain/duration'
 

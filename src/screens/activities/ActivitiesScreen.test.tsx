@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
 import { failWrites, openTestDatabase } from '../../../test/fakes/database'
-import { pressButton } from '../../../test/pressButton'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton, pressDialogButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 async function openEditor(buttonName, setup = {}) {
     const app = await renderApp({ url: '/activities', ...setup })
@@ -122,8 +122,7 @@ describe('archive and delete', () => {
         const app = await openEditor(/^Work/)
         await pressButton(app, 'Delete')
 
-        await app.user.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1))
-        await flushEffects()
+        await pressDialogButton(app, 'Delete')
 
         expect(app.getPathname()).toBe('/activities')
         expect(screen.getByText('No active activities')).toBeOnTheScreen()

@@ -41,7 +41,7 @@ export function ColorPicker({
         >
             <View role="radiogroup" aria-label={t('activities.color')} style={styles.grid}>
                 {options.map(({ color, name }) => (
-                    <View key={color} style={[styles.cell, isNarrow && styles.wideCell]}>
+                    <View key={color} style={[styles.cell, isNarrow && styles.narrowScreenCell]}>
                         <TouchableRipple
                             borderless
                             role="radio"
@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     },
     cell: { width: '16.6%', alignItems: 'center' },
     // Six touch targets do not fit in a row of a narrow phone.
-    wideCell: { width: '25%' },
+    narrowScreenCell: { width: '25%' },
     target: {
         width: MIN_TOUCH_SIZE,
         height: MIN_TOUCH_SIZE,

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton, pressControl } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 async function renderWithLinksOn() {
     const app = await renderApp({ url: '/automation' })
-    await app.user.press(screen.getByRole('switch', { name: 'Use automation links' }))
-    await flushEffects()
+    await pressControl(app, 'switch', 'Use automation links')
     return app
 }
 
 async function copyToggleLink(app) {
-    await app.user.press(screen.getByRole('button', { name: /^Clock in or out/ }))
-    await flushEffects()
+    await pressButton(app, /^Clock in or out/)
     return app.services.copiedTexts.at(-1)
 }
 
@@ -34,11 +33,12 @@ describe('AutomationScreen', () => {
         const link = await copyToggleLink(app)
 
         for (let pressCount = 0; pressCount < 2; pressCount++) {
-            await app.user.press(screen.getByRole('switch', { name: 'Use automation links' }))
-            await flushEffects()
+            await pressControl(app, 'switch', 'Use automation links')
         }
 
-        expect(await copyToggleLink(app)).toBe(link)
+        await copyToggleLink(app)
+
+        expect(app.services.copiedTexts).toEqual([link, link])
     })
 
     it('gives new links after a reset', async () => {
@@ -46,8 +46,7 @@ describe('AutomationScreen', () => {
         const oldLink = await copyToggleLink(app)
 
         await app.user.press(screen.getByRole('button', { name: 'Reset links' }))
-        await app.user.press(screen.getByRole('button', { name: 'Reset' }))
-        await flushEffects()
+        await pressButton(app, 'Reset')
 
         expect(await copyToggleLink(app)).not.toBe(oldLink)
     })

@@ -1,21 +1,16 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { buildSampleSetup, createBackupText } from '../../../test/backupData'
 import { buildEntry } from '../../../test/builders'
 import { createTestContext } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
+import { emitDeviceEvent, pressButton, pressControl } from '../../../test/interactions'
+import { renderWithContext, renderApp } from '../../../test/renderApp'
 import { DAY_MS } from '../../domain/duration'
 
 const NEWER_ENTRY = { start: '2026-06-11 09:00', end: '2026-06-11 11:00' }
 
-async function pressButton(app, name) {
-    await app.user.press(screen.getByRole('button', { name }))
-    await flushEffects()
-}
-
 async function toggleAutomaticBackup(app) {
-    await app.user.press(screen.getByRole('switch', { name: 'Back up automatically' }))
-    await flushEffects()
+    await pressControl(app, 'switch', 'Back up automatically')
 }
 
 /** Picks `content` on a phone that has one entry, which is newer than the sample backup. */
@@ -163,8 +158,7 @@ describe('automatic backup', () => {
         await app.repository.runTransaction(({ settings }) => settings.update({ roundingMin: 5 }))
         await app.advanceTime(1000)
 
-        await act(() => app.services.lifecycle.emit('background'))
-        await flushEffects()
+        await emitDeviceEvent(() => app.services.lifecycle.emit('background'))
 
         expect([...app.services.backupDirectories.contentByUri.keys()]).toEqual([
             'content://Documents/hourmark-backup-2026-06-10-150001.json',

@@ -1,31 +1,23 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { buildEntry, buildReminder } from '../../../test/builders'
 import { listAllEntries } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
+import {
+    emitDeviceEvent,
+    getDialogButton,
+    pressButton,
+    pressDialogButton,
+} from '../../../test/interactions'
 import { createPermittedContext } from '../../../test/notifications'
-import { pressButton } from '../../../test/pressButton'
 import { flushEffects, renderWithContext, renderApp, type TestApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
-import { getItem } from '../../domain/array'
 import type { ReminderKind, TimeEntry } from '../../domain/types'
-
-/** The screen behind a dialog has buttons with the same names. */
-function getDialogButton(name: string) {
-    const dialogs = screen.container.queryAll(({ props }) => props.role === 'dialog')
-    return within(getItem(dialogs, 0)).getByRole('button', { name })
-}
-
-async function confirmDialog(app: TestApp, name: string) {
-    await app.user.press(getDialogButton(name))
-    await flushEffects()
-}
 
 const queryHeading = (name: string) => screen.queryByRole('heading', { name })
 
 async function returnToForeground(app: TestApp, time: string) {
     app.services.nowMs = parseTime(time)
-    await act(() => app.services.lifecycle.emit('foreground'))
-    await flushEffects()
+    await emitDeviceEvent(() => app.services.lifecycle.emit('foreground'))
 }
 
 describe('the question about an entry of over 16 hours', () => {
@@ -37,7 +29,7 @@ describe('the question about an entry of over 16 hours', () => {
         await fireEvent.changeText(screen.getByLabelText('End'), '17:30')
         expect(screen.getByText('That makes 8:30 of work')).toBeOnTheScreen()
 
-        await confirmDialog(app, 'Clock out')
+        await pressDialogButton(app, 'Clock out')
 
         expect(await listAllEntries(app)).toMatchObject([
             { endAt: parseTime('2026-06-09 17:30'), isTimeEdited: true },
@@ -56,7 +48,7 @@ describe('the question about an entry of over 16 hours', () => {
         await fireEvent.changeText(screen.getByLabelText('End'), '17:30')
         failWrites(app.services.database)
 
-        await confirmDialog(app, 'Clock out')
+        await pressDialogButton(app, 'Clock out')
 
         expect(screen.getByLabelText('End')).toHaveDisplayValue('17:30')
         expect(screen.getByText(/storage is full/)).toBeOnTheScreen()
@@ -126,7 +118,7 @@ describe('clocking at an earlier time', () => {
         await pressButton(app, 'Clock in earlier')
         await pressButton(app, '15 minutes ago')
 
-        await confirmDialog(app, 'Clock in')
+        await pressDialogButton(app, 'Clock in')
 
         expect(screen.getByRole('timer')).toHaveTextContent('0:15:00')
     })
@@ -137,7 +129,7 @@ describe('clocking at an earlier time', () => {
         await pressButton(app, 'Clock in earlier')
         await pressButton(app, '15 minutes ago')
 
-        await confirmDialog(app, 'Clock in')
+        await pressDialogButton(app, 'Clock in')
 
         expect(screen.getByText('Overlaps entry at 09:00')).toBeOnTheScreen()
     })
@@ -149,7 +141,7 @@ describe('clocking at an earlier time', () => {
         await pressButton(app, 'Clock out earlier')
         await fireEvent.changeText(screen.getByLabelText('End'), '15:30')
 
-        await confirmDialog(app, 'Clock out')
+        await pressDialogButton(app, 'Clock out')
 
         expect(screen.getByText('The end can’t be in the future')).toBeOnTheScreen()
     })
@@ -193,7 +185,7 @@ describe('the question after a tap on a reminder', () => {
     ] as const)('for %s acts on "%s"', async (kind, label, entries, message) => {
         const app = await tapReminder(kind, [...entries])
 
-        await confirmDialog(app, label)
+        await pressDialogButton(app, label)
 
         expect(screen.getByRole('alert')).toHaveTextContent(message)
     })

@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native'
-import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
-import { createTestContext, listAllEntries } from '../../../test/context'
+import { screen } from '@testing-library/react-native'
+import { buildActivity, buildEntry } from '../../../test/builders'
+import { archiveWorkActivity, createTestContext, listAllEntries } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
-import { pressButton } from '../../../test/pressButton'
+import { emitDeviceEvent, pressButton, pressControl } from '../../../test/interactions'
+import { renderWithContext, renderApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
 import { MINUTE_MS, SECOND_MS } from '../../domain/duration'
 
@@ -23,7 +23,7 @@ describe('clocked out', () => {
         expect(screen.getByRole('radio', { name: 'Studio' })).toBeChecked()
     })
 
-    it('clocks in to the picked activity with haptic feedback', async () => {
+    it('clocks in to the picked activity', async () => {
         const app = await renderApp({ activities: [STUDIO] })
         await app.user.press(screen.getByRole('radio', { name: 'Studio' }))
 
@@ -31,6 +31,13 @@ describe('clocked out', () => {
 
         expect(await listAllEntries(app)).toMatchObject([{ activityId: STUDIO.id }])
         expect(screen.getByRole('alert')).toHaveTextContent('Clocked in to Studio')
+    })
+
+    it('gives haptic feedback on a clock-in', async () => {
+        const app = await renderApp()
+
+        await pressButton(app, 'Clock in')
+
         expect(app.services.hapticCount).toBe(1)
     })
 
@@ -51,9 +58,7 @@ describe('clocked out', () => {
         ['Restore an activity', '/activities'],
     ])('offers "%s" when all activities are archived', async (label, pathname) => {
         const context = await createTestContext()
-        await context.repository.runTransaction(({ activities }) =>
-            activities.update(WORK_ID, { archived: true }),
-        )
+        await archiveWorkActivity(context)
         const app = await renderWithContext(context)
         expect(screen.queryByRole('button', { name: 'Clock in' })).not.toBeOnTheScreen()
 
@@ -88,8 +93,7 @@ describe('clocked in', () => {
         const app = await renderApp({ activities: [STUDIO], entries: [OPEN_ENTRY] })
         await pressButton(app, 'Switch activity')
 
-        await app.user.press(screen.getByRole('radio', { name: 'Studio' }))
-        await flushEffects()
+        await pressControl(app, 'radio', 'Studio')
 
         expect(screen.getByRole('alert')).toHaveTextContent('Switched to Studio')
         expect(screen.getByRole('timer')).toHaveTextContent('0:00:00')
@@ -107,10 +111,16 @@ describe('clocked in', () => {
         expect(app.getPathname()).toBe(`/entry/${entry.id}`)
     })
 
-    it('shows no negative time and offers an edit after the device clock is set back', async () => {
+    it('shows no negative time after the device clock is set back', async () => {
+        const entry = buildEntry({ start: '2026-06-10 09:00', end: null })
+        await renderApp({ now: '2026-06-10 08:30', entries: [entry] })
+
+        expect(screen.getByRole('timer')).toHaveTextContent('0:00:00')
+    })
+
+    it('offers an edit on a clock-out after the device clock is set back', async () => {
         const entry = buildEntry({ start: '2026-06-10 09:00', end: null })
         const app = await renderApp({ now: '2026-06-10 08:30', entries: [entry] })
-        expect(screen.getByRole('timer')).toHaveTextContent('0:00:00')
 
         await pressButton(app, 'Clock out')
 
@@ -261,8 +271,7 @@ describe('midnight', () => {
         const app = await renderApp({ now: '2026-06-10 23:00', entries: [nightEntry] })
         app.services.nowMs = parseTime('2026-06-11 05:30')
 
-        await act(() => app.services.lifecycle.emit('foreground'))
-        await flushEffects()
+        await emitDeviceEvent(() => app.services.lifecycle.emit('foreground'))
 
         expect(screen.getByLabelText('Today 5:30')).toBeOnTheScreen()
         expect(screen.getByRole('timer')).toHaveTextContent('7:30:00')

@@ -3,7 +3,7 @@ import { router } from 'expo-router'
 import { buildEntry } from '../../../test/builders'
 import { listAllEntries } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
-import { pressButton } from '../../../test/pressButton'
+import { emitDeviceEvent, pressButton } from '../../../test/interactions'
 import { flushEffects, renderApp } from '../../../test/renderApp'
 import { SECOND_MS } from '../../domain/duration'
 
@@ -18,20 +18,26 @@ async function renderWithTypedNote(text: string) {
 }
 
 describe('the note of the open entry', () => {
-    it('is saved after a pause in typing and keeps its trailing space on screen', async () => {
+    it('is saved after a pause in typing', async () => {
         const app = await renderWithTypedNote('Checkout ')
 
         await app.advanceTime(SECOND_MS)
 
         expect(await listAllEntries(app)).toMatchObject([{ note: 'Checkout' }])
+    })
+
+    it('keeps its trailing space on screen after it is saved', async () => {
+        const app = await renderWithTypedNote('Checkout ')
+
+        await app.advanceTime(SECOND_MS)
+
         expect(getNoteField()).toHaveProp('value', 'Checkout ')
     })
 
     it('is saved on backgrounding', async () => {
         const app = await renderWithTypedNote('Checkout')
 
-        await act(() => app.services.lifecycle.emit('background'))
-        await flushEffects()
+        await emitDeviceEvent(() => app.services.lifecycle.emit('background'))
 
         expect(await listAllEntries(app)).toMatchObject([{ note: 'Checkout' }])
     })

@@ -1,19 +1,15 @@
 import { act, screen } from '@testing-library/react-native'
-import { buildEntry } from '../../../test/builders'
+import { buildEntry, buildRange } from '../../../test/builders'
 import { listAllEntries } from '../../../test/context'
-import { buildRange, readCsvSample } from '../../../test/csvFiles'
+import { readCsvSample } from '../../../test/csvFiles'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 const MORNING = { start: '2026-06-01 09:00', end: '2026-06-01 11:00' }
 
 function buildFile(...rows) {
     return ['Date,Activity,Start,End', ...rows].join('\n')
-}
-
-async function pressButton(app, name) {
-    await app.user.press(screen.getByRole('button', { name }))
-    await flushEffects()
 }
 
 async function renderPickedFile(content, { entries = [], byteCount = undefined } = {}) {

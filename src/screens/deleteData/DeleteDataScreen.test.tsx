@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { buildSampleSetup } from '../../../test/backupData'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 async function renderWithTypedText(text) {
     const app = await renderApp({ ...buildSampleSetup(), url: '/delete-data' })
@@ -10,8 +11,7 @@ async function renderWithTypedText(text) {
 }
 
 async function pressDelete(app) {
-    await app.user.press(screen.getByRole('button', { name: 'Delete everything' }))
-    await flushEffects()
+    await pressButton(app, 'Delete everything')
 }
 
 it('says that backup files saved elsewhere remain', async () => {

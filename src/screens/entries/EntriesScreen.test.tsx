@@ -3,7 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { buildActivity, buildEntry } from '../../../test/builders'
 import { listAllEntries } from '../../../test/context'
-import { pressButton } from '../../../test/pressButton'
+import { pressButton, pressControl } from '../../../test/interactions'
 import { flushEffects, renderApp } from '../../../test/renderApp'
 import { HOUR_MS, MINUTE_MS } from '../../domain/duration'
 
@@ -154,13 +154,20 @@ describe('rows', () => {
 })
 
 describe('filter', () => {
-    it('totals one activity and labels no break across a hidden entry', async () => {
+    it('totals only the selected activity', async () => {
         const app = await renderEntries({ entries: buildTwoDays() })
 
-        await app.user.press(screen.getByRole('checkbox', { name: 'Work' }))
-        await flushEffects()
+        await pressControl(app, 'checkbox', 'Work')
 
         expect(screen.getByText('7:00')).toBeOnTheScreen()
+    })
+
+    it('labels no break across a hidden entry', async () => {
+        const app = await renderEntries({ entries: buildTwoDays() })
+
+        await pressControl(app, 'checkbox', 'Work')
+
+        expect(screen.getByRole('checkbox', { name: 'Work' })).toBeChecked()
         expect(screen.queryByText(/^Break/)).not.toBeOnTheScreen()
     })
 

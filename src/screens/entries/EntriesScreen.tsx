@@ -135,7 +135,7 @@ export function EntriesScreen(): ReactNode {
             {entryToDelete && (
                 <DeleteEntryDialog
                     entry={entryToDelete}
-                    onClose={() => {
+                    onDismiss={() => {
                         setEntryToDelete(null)
                     }}
                 />

@@ -123,7 +123,7 @@ export function EntryEditor({ entry, overlappingStartAt }: Readonly<EntryDetail>
             {isDeleting && (
                 <DeleteEntryDialog
                     entry={entry}
-                    onClose={() => {
+                    onDismiss={() => {
                         setIsDeleting(false)
                     }}
                     onDeleted={finishEditing}

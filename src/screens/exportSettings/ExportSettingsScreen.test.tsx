@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 it('saves the name and what to leave out of the file', async () => {
     const app = await renderApp({ url: '/export-settings' })
     await app.user.type(screen.getByLabelText('Your name'), ' A. Lee ')
     await app.user.press(screen.getByRole('switch', { name: 'Locations' }))
 
-    await app.user.press(screen.getByRole('button', { name: 'Save' }))
-    await flushEffects()
+    await pressButton(app, 'Save')
 
     expect(await app.repository.settings.get()).toMatchObject({
         exportName: 'A. Lee',

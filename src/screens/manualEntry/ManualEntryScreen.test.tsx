@@ -1,9 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
-import { createTestContext, listAllEntries, type TestSetup } from '../../../test/context'
+import { buildActivity, buildEntry } from '../../../test/builders'
+import {
+    archiveWorkActivity,
+    createTestContext,
+    listAllEntries,
+    type TestSetup,
+} from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
-import { fillField } from '../../../test/fillField'
-import { pressButton } from '../../../test/pressButton'
+import { fillField, pressButton } from '../../../test/interactions'
 import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
 
@@ -238,9 +242,7 @@ describe('leaving', () => {
 describe('without an active activity', () => {
     it('leads to Activities', async () => {
         const context = await createTestContext()
-        await context.repository.runTransaction((transaction) =>
-            transaction.activities.update(WORK_ID, { archived: true }),
-        )
+        await archiveWorkActivity(context)
         const app = await renderWithContext(context, '/entry/new')
 
         await pressButton(app, 'Go to Activities')

@@ -87,7 +87,7 @@ export function RateForm({
             actions={
                 editedRate && (
                     <IconButton
-                        icon="delete-outline"
+                        icon="trash-can-outline"
                         label={t('pay.history.delete')}
                         onPress={() => {
                             setDeletion('confirming')

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry, buildPayRate, WORK_ID } from '../../../test/builders'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { fillField, pressButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 const RATE = buildPayRate({ hourlyRateMinorUnits: 1250, effectiveDate: '2026-01-01' })
 
@@ -9,22 +10,12 @@ function renderRates(setup = {}) {
     return renderApp({ url: `/rates/${WORK_ID}`, ...setup })
 }
 
-async function pressButton(app, name) {
-    await app.user.press(screen.getByRole('button', { name }))
-    await flushEffects()
-}
-
-async function fillField(app, label, text) {
-    await app.user.clear(screen.getByLabelText(label))
-    await app.user.type(screen.getByLabelText(label), text)
-}
-
 describe('adding a rate', () => {
     it('starts the first rate on the day of the first entry', async () => {
         const entries = [buildEntry({ start: '2026-05-04 09:00', end: '2026-05-04 10:00' })]
         const app = await renderRates({ entries })
         await pressButton(app, 'Set a rate')
-        await fillField(app, 'Rate per hour (USD)', '12,5')
+        await fillField('Rate per hour (USD)', '12,5')
 
         await pressButton(app, 'Save')
 
@@ -65,7 +56,7 @@ describe('adding a rate', () => {
         const app = await renderRates()
         await pressButton(app, 'Set a rate')
 
-        await fillField(app, 'Rate per hour (USD)', '1,200')
+        await fillField('Rate per hour (USD)', '1,200')
 
         expect(screen.getByText('Type an amount like 12.50')).toBeOnTheScreen()
         expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled()
@@ -74,7 +65,7 @@ describe('adding a rate', () => {
     it('keeps the typed rate when saving fails', async () => {
         const app = await renderRates()
         await pressButton(app, 'Set a rate')
-        await fillField(app, 'Rate per hour (USD)', '30')
+        await fillField('Rate per hour (USD)', '30')
         failWrites(app.services.database, 'disk I/O error')
 
         await pressButton(app, 'Save')
@@ -88,7 +79,7 @@ describe('editing a rate', () => {
     it('corrects the rate from its own date', async () => {
         const app = await renderRates({ payRates: [RATE] })
         await pressButton(app, /^\$12.50 per hour/)
-        await fillField(app, 'Rate per hour (USD)', '13')
+        await fillField('Rate per hour (USD)', '13')
 
         await pressButton(app, 'Save')
 
@@ -112,7 +103,7 @@ describe('currency', () => {
     async function typeCurrency(code) {
         const app = await renderRates({ payRates: [RATE] })
         await pressButton(app, /^Currency/)
-        await fillField(app, 'Currency code', code)
+        await fillField('Currency code', code)
         return app
     }
 

@@ -74,7 +74,7 @@ export function ReminderInputs({
                         maxLength: MAX_REMINDER_LABEL_LENGTH,
                     })
                 }
-                returnKeyType="done"
+                enterKeyHint="done"
                 onChangeText={(label) => {
                     onChange({ label })
                 }}

@@ -1,23 +1,19 @@
-import { act, fireEvent, screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { buildReminder } from '../../../test/builders'
 import { createTestContext, type TestContext } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
+import { emitDeviceEvent, pressButton, pressControl } from '../../../test/interactions'
 import {
     buildRemindersWithTriggers,
     failSchedulerCall,
     createPermittedContext,
     listScheduledIds,
 } from '../../../test/notifications'
-import { flushEffects, renderWithContext, renderApp, type TestApp } from '../../../test/renderApp'
+import { renderWithContext, renderApp } from '../../../test/renderApp'
 import type { SchedulerPermissions } from '../../services/scheduler'
 
 const MORNING = buildReminder({ id: 'morning', weekdays: [1, 4], delivery: 'alarm' })
 const DENIED_MESSAGE = 'Notifications are turned off, so reminders can’t reach you.'
-
-async function pressControl(app: TestApp, role: string, name: string | RegExp) {
-    await app.user.press(screen.getByRole(role, { name }))
-    await flushEffects()
-}
 
 async function launchWithPermissions(permissions: Partial<SchedulerPermissions>) {
     const context = await createPermittedContext({ reminders: [MORNING] })
@@ -96,7 +92,7 @@ describe('list', () => {
         const app = await renderWithContext(context, '/reminders')
         app.services.scheduler.onCall = null
 
-        await pressControl(app, 'button', 'Try again')
+        await pressButton(app, 'Try again')
 
         expect(screen.getByText('Next: tomorrow at 08:30')).toBeOnTheScreen()
     })
@@ -106,7 +102,7 @@ describe('permission banner', () => {
     it('links to the system settings after a denial', async () => {
         const app = await launchWithPermissions({ notifications: 'denied' })
 
-        await pressControl(app, 'button', 'Open settings')
+        await pressButton(app, 'Open settings')
 
         expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen()
         expect(app.services.links.systemSettingsOpenCount).toBe(1)
@@ -116,8 +112,7 @@ describe('permission banner', () => {
         const app = await launchWithPermissions({ notifications: 'denied' })
         app.services.scheduler.permissions.notifications = 'granted'
 
-        await act(() => app.services.lifecycle.emit('foreground'))
-        await flushEffects()
+        await emitDeviceEvent(() => app.services.lifecycle.emit('foreground'))
 
         expect(screen.queryByText(DENIED_MESSAGE)).not.toBeOnTheScreen()
     })
@@ -128,7 +123,7 @@ describe('permission banner', () => {
     ])('clears after "%s" is granted', async (name, permissions) => {
         const app = await launchWithPermissions(permissions)
 
-        await pressControl(app, 'button', name)
+        await pressButton(app, name)
 
         expect(screen.queryByRole('button', { name })).not.toBeOnTheScreen()
     })
@@ -137,7 +132,7 @@ describe('permission banner', () => {
 describe('editor', () => {
     async function openEditor(context: TestContext, name: string | RegExp) {
         const app = await renderWithContext(context, '/reminders')
-        await pressControl(app, 'button', name)
+        await pressButton(app, name)
         return app
     }
 
@@ -153,7 +148,7 @@ describe('editor', () => {
         await pressControl(app, 'radio', 'Clock out')
         await pressControl(app, 'radio', 'Notification')
 
-        await pressControl(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(
             screen.getByRole('button', {
@@ -166,7 +161,7 @@ describe('editor', () => {
         const app = await openEditor(await createTestContext(), 'Add reminder')
         app.services.scheduler.promptResult = 'denied'
 
-        await pressControl(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByRole('switch', { name: 'Clock in at 09:00' })).toBeChecked()
         expect(screen.getByText(DENIED_MESSAGE)).toBeOnTheScreen()
@@ -198,7 +193,7 @@ describe('editor', () => {
             'Add reminder',
         )
 
-        await pressControl(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(
             screen.getByText(/holds 64 upcoming notifications and this would need 65/),
@@ -211,7 +206,7 @@ describe('editor', () => {
         await fireEvent.changeText(screen.getByLabelText('Label (optional)'), 'Go home')
         failWrites(app.services.database)
 
-        await pressControl(app, 'button', 'Save')
+        await pressButton(app, 'Save')
 
         expect(screen.getByText(/storage is full/)).toBeOnTheScreen()
         expect(screen.getByLabelText('Label (optional)')).toHaveDisplayValue('Go home')
@@ -222,9 +217,9 @@ describe('editor', () => {
             await createPermittedContext({ reminders: [MORNING] }),
             /Start of day/,
         )
-        await pressControl(app, 'button', 'Delete reminder')
+        await pressButton(app, 'Delete reminder')
 
-        await pressControl(app, 'button', 'Delete')
+        await pressButton(app, 'Delete')
 
         expect(screen.getByRole('heading', { name: 'No reminders yet' })).toBeOnTheScreen()
         expect(listScheduledIds(app)).toEqual([])
@@ -256,7 +251,7 @@ describe('clock alerts', () => {
         [/After time on a break/, '30 min', { breakReminderMinutes: 30 }],
     ])('sets %s to %s and asks for permission', async (rowName, choice, expected) => {
         const app = await renderApp({ url: '/clock-alerts' })
-        await pressControl(app, 'button', rowName)
+        await pressButton(app, rowName)
 
         await pressControl(app, 'radio', choice)
 

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry } from '../../../test/builders'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 const ENTRY = buildEntry({ start: '2026-06-08 09:00', end: '2026-06-08 11:00', note: 'Inventory' })
 
@@ -10,11 +11,6 @@ function renderReports(entries = [ENTRY]) {
 
 function getButton(name) {
     return screen.getByRole('button', { name })
-}
-
-async function pressButton(app, name) {
-    await app.user.press(getButton(name))
-    await flushEffects()
 }
 
 describe('disabled states', () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildActivity, buildEntry, buildPayRate } from '../../../test/builders'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressButton, pressControl } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 const STUDIO = buildActivity({ name: 'Studio' })
 
@@ -11,11 +12,6 @@ function renderReports(setup = {}) {
         buildEntry({ start: '2026-06-09 09:00', end: '2026-06-09 11:00', activityId: STUDIO.id }),
     ]
     return renderApp({ url: '/reports', activities: [STUDIO], entries, ...setup })
-}
-
-async function press(app, role, name) {
-    await app.user.press(screen.getByRole(role, { name }))
-    await flushEffects()
 }
 
 describe('ReportsScreen', () => {
@@ -40,6 +36,7 @@ describe('ReportsScreen', () => {
     it('shows no money without a rate', async () => {
         await renderReports()
 
+        expect(screen.getByRole('heading', { name: 'Total 10:00' })).toBeOnTheScreen()
         expect(screen.queryByText('Earnings')).not.toBeOnTheScreen()
     })
 
@@ -67,9 +64,9 @@ describe('ReportsScreen', () => {
 
     it('returns from the previous week with "Now"', async () => {
         const app = await renderReports()
-        await press(app, 'button', 'Previous period')
+        await pressButton(app, 'Previous period')
 
-        await press(app, 'button', 'Now')
+        await pressButton(app, 'Now')
 
         expect(screen.getByRole('heading', { name: 'Jun 8 – Jun 14, 2026' })).toBeOnTheScreen()
     })
@@ -77,7 +74,7 @@ describe('ReportsScreen', () => {
     it('shows weekly subtotals for a month', async () => {
         const app = await renderReports()
 
-        await press(app, 'radio', 'Monthly')
+        await pressControl(app, 'radio', 'Monthly')
 
         expect(screen.getByRole('group', { name: 'Jun 1 – Jun 7, 4:00' })).toBeOnTheScreen()
     })
@@ -85,16 +82,16 @@ describe('ReportsScreen', () => {
     it('draws a year by month', async () => {
         const app = await renderReports()
 
-        await press(app, 'radio', 'Yearly')
+        await pressControl(app, 'radio', 'Yearly')
 
         expect(screen.getByRole('button', { name: 'June 2026, 14:00' })).toBeOnTheScreen()
     })
 
     it('leads from a tapped bar to its entries', async () => {
         const app = await renderReports()
-        await press(app, 'button', 'Mon, Jun 8, 8:00')
+        await pressButton(app, 'Mon, Jun 8, 8:00')
 
-        await press(app, 'button', 'View entries')
+        await pressButton(app, 'View entries')
 
         expect(app.getPathname()).toBe('/entries')
     })
@@ -105,7 +102,7 @@ describe('ReportsScreen', () => {
             throw new Error('disk I/O error')
         }
 
-        await press(app, 'radio', 'Monthly')
+        await pressControl(app, 'radio', 'Monthly')
 
         expect(screen.getByRole('heading', { name: 'Couldn’t load this' })).toBeOnTheScreen()
     })
@@ -114,9 +111,9 @@ describe('ReportsScreen', () => {
 describe('the activity filter', () => {
     async function renderFiltered() {
         const app = await renderReports()
-        await press(app, 'button', 'Filter by activity')
-        await press(app, 'checkbox', 'Studio')
-        await press(app, 'button', 'Apply')
+        await pressButton(app, 'Filter by activity')
+        await pressControl(app, 'checkbox', 'Studio')
+        await pressButton(app, 'Apply')
         return app
     }
 
@@ -135,7 +132,7 @@ describe('the activity filter', () => {
     it('is removed by "Show all"', async () => {
         const app = await renderFiltered()
 
-        await press(app, 'button', 'Show all')
+        await pressButton(app, 'Show all')
 
         expect(screen.getByRole('heading', { name: 'Total 10:00' })).toBeOnTheScreen()
     })

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native'
 import { buildEntry, buildReminder } from '../../../test/builders'
 import { listAllEntries, type TestSetup } from '../../../test/context'
 import { failWrites } from '../../../test/fakes/database'
+import { emitDeviceEvent } from '../../../test/interactions'
 import { createPermittedContext } from '../../../test/notifications'
 import { flushEffects, renderWithContext, type TestApp } from '../../../test/renderApp'
 import { parseTime } from '../../../test/time'
@@ -51,11 +52,6 @@ async function tapNotification(
     })
     await flushEffects()
     return { app, response }
-}
-
-async function runOnDevice(callback: () => unknown) {
-    await act(callback)
-    await flushEffects()
 }
 
 function getSnoozeTimes({ services }: TestApp) {
@@ -187,7 +183,7 @@ describe('a plain tap', () => {
         app.services.nowMs = parseTime('2026-06-17 15:01')
         app.services.scheduler.deliverDue()
 
-        await runOnDevice(() => app.services.scheduler.tap('in.3'))
+        await emitDeviceEvent(() => app.services.scheduler.tap('in.3'))
 
         expect(screen.getByRole('heading', { name: 'Clock in now?' })).toBeOnTheScreen()
     })
@@ -199,7 +195,7 @@ describe('a plain tap', () => {
         )
         await app.user.press(screen.getByRole('button', { name: /Clock alerts/ }))
 
-        await runOnDevice(() => app.services.scheduler.tap('status'))
+        await emitDeviceEvent(() => app.services.scheduler.tap('status'))
 
         expect(app.getPathname()).toBe('/')
     })
@@ -211,7 +207,7 @@ describe('a plain tap', () => {
         )
         failWrites(app.services.database)
 
-        await runOnDevice(() => app.services.scheduler.tap('status'))
+        await emitDeviceEvent(() => app.services.scheduler.tap('status'))
 
         expect(app.getPathname()).toBe('/')
     })
@@ -227,7 +223,7 @@ describe('one event delivered twice', () => {
         )
         await app.advanceTime(60_000)
 
-        await runOnDevice(() => app.services.scheduler.emit(response))
+        await emitDeviceEvent(() => app.services.scheduler.emit(response))
 
         expect(getSnoozeTimes(app)).toEqual([parseTime('2026-06-10 15:11')])
     })
@@ -261,7 +257,7 @@ it('says why the reminder of a deleted source is not snoozed', async () => {
         button: 'snooze',
     } as const
 
-    await runOnDevice(() => app.services.scheduler.emit(response))
+    await emitDeviceEvent(() => app.services.scheduler.emit(response))
 
     expect(
         screen.getByText('Not snoozed: this reminder is off or no longer applies.'),

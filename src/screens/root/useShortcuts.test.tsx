@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native'
+import { screen } from '@testing-library/react-native'
 import { buildActivity, buildEntry, WORK_ID } from '../../../test/builders'
 import { createTestContext, listAllEntries } from '../../../test/context'
-import { flushEffects, renderWithContext, renderApp } from '../../../test/renderApp'
+import { emitDeviceEvent } from '../../../test/interactions'
+import { renderWithContext, renderApp } from '../../../test/renderApp'
 import {
     loadAutomationToken,
     resetAutomationToken,
@@ -15,13 +16,11 @@ function listTitles(app) {
 }
 
 async function pickQuickAction(app, quickAction = app.services.quickActions.published[0]) {
-    await act(() => app.services.quickActions.emit(quickAction))
-    await flushEffects()
+    await emitDeviceEvent(() => app.services.quickActions.emit(quickAction))
 }
 
 async function openLink(app, url) {
-    await act(() => app.services.incomingLinks.emit(url))
-    await flushEffects()
+    await emitDeviceEvent(() => app.services.incomingLinks.emit(url))
 }
 
 async function createContextWithLinks(setup = {}) {
@@ -93,6 +92,7 @@ describe('a quick action', () => {
 
     it('clocks out from the background', async () => {
         const app = await renderApp({ entries: [buildEntry(OPEN_ENTRY)] })
+        await emitDeviceEvent(() => app.services.lifecycle.emit('background'))
 
         await pickQuickAction(app)
 
@@ -163,6 +163,7 @@ describe('an automation link', () => {
             entries: entries.map(buildEntry),
         })
         const app = await renderWithContext(context)
+        await emitDeviceEvent(() => app.services.lifecycle.emit('background'))
 
         await openLink(app, getLink(path))
 

@@ -1,16 +1,15 @@
 import { screen } from '@testing-library/react-native'
 import { failWrites } from '../../../test/fakes/database'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { pressControl } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 async function selectChoice(app, rowName, choiceName) {
     await app.user.press(screen.getByRole('button', { name: rowName }))
-    await app.user.press(screen.getByRole('radio', { name: choiceName }))
-    await flushEffects()
+    await pressControl(app, 'radio', choiceName)
 }
 
 async function toggleLocation(app) {
-    await app.user.press(screen.getByRole('switch', { name: 'Location capture' }))
-    await flushEffects()
+    await pressControl(app, 'switch', 'Location capture')
 }
 
 describe('SettingsScreen', () => {

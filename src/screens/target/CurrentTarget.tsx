@@ -56,7 +56,7 @@ export function CurrentTarget({
                     }}
                 />
             </Section>
-            {dialog === 'startingBalance' && <StartingBalanceDialog onClose={closeDialog} />}
+            {dialog === 'startingBalance' && <StartingBalanceDialog onDismiss={closeDialog} />}
             {dialog === 'turnOff' && (
                 <ConfirmDialog
                     title={t('target.turnOffTitle')}

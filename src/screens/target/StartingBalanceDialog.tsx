@@ -13,7 +13,9 @@ import {
 import { useAppStore } from '../../store/appStore'
 import { useRunAction } from '../../store/useRunAction'
 
-export function StartingBalanceDialog({ onClose }: Readonly<{ onClose: () => void }>): ReactNode {
+export function StartingBalanceDialog({
+    onDismiss,
+}: Readonly<{ onDismiss: () => void }>): ReactNode {
     const { t } = useLocalization()
     const runAction = useRunAction()
     const storedMinutes = useAppStore((state) => state.settings.startingBalanceMinutes)
@@ -26,7 +28,7 @@ export function StartingBalanceDialog({ onClose }: Readonly<{ onClose: () => voi
         const { isSuccess } = await runAction((context) =>
             updateSettings(context, { startingBalanceMinutes: sign * minutes }),
         )
-        if (isSuccess) onClose()
+        if (isSuccess) onDismiss()
     }
 
     return (
@@ -36,7 +38,7 @@ export function StartingBalanceDialog({ onClose }: Readonly<{ onClose: () => voi
             confirmLabel={t('common.save')}
             isConfirmDisabled={minutes === null}
             onConfirm={() => void saveBalance()}
-            onDismiss={onClose}
+            onDismiss={onDismiss}
         >
             <Segments
                 label={t('target.direction')}

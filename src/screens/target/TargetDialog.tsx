@@ -15,14 +15,14 @@ interface TargetDialogProps {
     targets: readonly DailyTarget[]
     /** Without it the dialog adds a target, from today by default. */
     editedTarget?: DailyTarget
-    onClose: () => void
+    onDismiss: () => void
 }
 
 export function TargetDialog({
     title,
     targets,
     editedTarget,
-    onClose,
+    onDismiss,
 }: Readonly<TargetDialogProps>): ReactNode {
     const { t } = useLocalization()
     const runAction = useRunAction()
@@ -44,7 +44,7 @@ export function TargetDialog({
         const { isSuccess } = await runAction((context) =>
             saveDailyTarget(context, { target, replacedDate }),
         )
-        if (isSuccess) onClose()
+        if (isSuccess) onDismiss()
     }
 
     return (
@@ -53,7 +53,7 @@ export function TargetDialog({
             confirmLabel={t('common.save')}
             isConfirmDisabled={targetMinutes === null}
             onConfirm={() => void saveTarget()}
-            onDismiss={onClose}
+            onDismiss={onDismiss}
         >
             <TextField
                 label={t('target.hours')}

@@ -67,7 +67,7 @@ function HistoryRow({
                     title={t('target.edit')}
                     targets={targets}
                     editedTarget={target}
-                    onClose={closeDialog}
+                    onDismiss={closeDialog}
                 />
             )}
             {dialog === 'delete' && (

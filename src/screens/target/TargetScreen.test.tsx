@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native'
 import { buildEntry } from '../../../test/builders'
-import { pressButton } from '../../../test/pressButton'
-import { flushEffects, renderApp } from '../../../test/renderApp'
+import { fillField, pressButton, pressControl, pressDialogButton } from '../../../test/interactions'
+import { renderApp } from '../../../test/renderApp'
 
 const JANUARY = { effectiveDate: '2026-01-01', targetMinutes: 480 }
 
@@ -11,16 +11,11 @@ function renderTarget(dailyTargets = [JANUARY]) {
     return renderApp({ url: '/target', dailyTargets, entries })
 }
 
-async function replaceText(app, label, text) {
-    await app.user.clear(screen.getByLabelText(label))
-    await app.user.type(screen.getByLabelText(label), text)
-}
-
 describe('daily target', () => {
     it('sets a first target from today', async () => {
         const app = await renderTarget([])
         await pressButton(app, 'Set a target')
-        await replaceText(app, 'Hours per day', '7,5')
+        await fillField('Hours per day', '7,5')
 
         await pressButton(app, 'Save')
 
@@ -33,7 +28,7 @@ describe('daily target', () => {
         const app = await renderTarget()
         await pressButton(app, 'Change target')
 
-        await replaceText(app, 'Hours per day', '25')
+        await fillField('Hours per day', '25')
 
         expect(
             screen.getByText('Type a duration up to 24 hours, like 8:00 or 7.5'),
@@ -44,7 +39,7 @@ describe('daily target', () => {
     it('leaves the balance as it was after a change from today', async () => {
         const app = await renderTarget()
         await pressButton(app, 'Change target')
-        await replaceText(app, 'Hours per day', '6')
+        await fillField('Hours per day', '6')
 
         await pressButton(app, 'Save')
 
@@ -55,7 +50,7 @@ describe('daily target', () => {
     it('recalculates the balance when a past target is corrected', async () => {
         const app = await renderTarget()
         await pressButton(app, 'Edit the target from Jan 1, 2026')
-        await replaceText(app, 'Hours per day', '6')
+        await fillField('Hours per day', '6')
 
         await pressButton(app, 'Save')
 
@@ -66,7 +61,7 @@ describe('daily target', () => {
         const app = await renderTarget()
         await pressButton(app, /^Starting balance/)
         await app.user.press(screen.getByRole('radio', { name: 'Behind' }))
-        await replaceText(app, 'Hours', '12:30')
+        await fillField('Hours', '12:30')
 
         await pressButton(app, 'Save')
 
@@ -76,8 +71,7 @@ describe('daily target', () => {
     it('takes an excluded activity out of the balance', async () => {
         const app = await renderTarget()
 
-        await app.user.press(screen.getByRole('switch', { name: 'Work' }))
-        await flushEffects()
+        await pressControl(app, 'switch', 'Work')
 
         expect(screen.getByLabelText('Balance 0:00')).toBeOnTheScreen()
     })
@@ -86,8 +80,7 @@ describe('daily target', () => {
         const app = await renderTarget()
         await pressButton(app, 'Turn off')
 
-        await app.user.press(screen.getAllByRole('button', { name: 'Turn off' }).at(-1))
-        await flushEffects()
+        await pressDialogButton(app, 'Turn off')
 
         expect(screen.queryByLabelText(/^Balance/)).not.toBeOnTheScreen()
         expect(screen.getByText('8:00 a day')).toBeOnTheScreen()

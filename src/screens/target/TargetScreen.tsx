@@ -43,7 +43,7 @@ function TargetContent({ targets }: Readonly<{ targets: readonly DailyTarget[] }
                 <TargetDialog
                     title={t(targetMinutes === null ? 'target.set' : 'target.change')}
                     targets={targets}
-                    onClose={() => {
+                    onDismiss={() => {
                         setIsAdding(false)
                     }}
                 />

@@ -6,3 +6,8 @@
     display: flex !important;
     visibility: hidden;
 }
+
+/* A multiline field grows with its text on a phone. */
+textarea {
+    field-sizing: content;
+}
