@@ -14,6 +14,9 @@ test('a working day', async ({ page, preview, t, capture }) => {
     await getButton(t('clock.earlier.clockIn')).click()
     await page.getByRole('dialog').getByRole('button', { name: /30/ }).click()
     await capture('clock-in-earlier')
+    await getButton(t('common.pickTime', { label: t('entryForm.start') })).click()
+    await capture('time-picker')
+    await getButton(t('common.cancel')).last().click()
     await getButton(t('common.cancel')).click()
 
     await getButton(t('common.clockIn')).click()
@@ -29,17 +32,33 @@ test('a working day', async ({ page, preview, t, capture }) => {
     await capture('switch')
     await getButton(t('common.cancel')).click()
 
+    await getButton(t('clock.earlier.clockOut')).click()
+    await capture('clock-out-earlier')
+    await getButton(t('common.cancel')).click()
+
     await getButton(t('common.startBreak')).click()
     await getButton(t('common.resume')).waitFor()
     await preview.setNow('2026-06-10 16:40:00')
     await page.getByText('0:12:18').waitFor()
     await capture('break')
+
+    await preview.setNow('2026-06-10 19:00')
+    await preview.simulateAppSwitch()
+    await page.getByRole('alert').waitFor({ state: 'hidden' })
+    await getButton(t('common.endShift')).click()
+    await page.getByRole('dialog').waitFor()
+    await capture('long-break')
 })
 
 test('a fresh install', async ({ page, preview, t, capture }) => {
     await preview.open('/')
     await page.getByRole('button', { name: t('common.clockIn'), exact: true }).waitFor()
     await capture('fresh')
+
+    await preview.setDevice({ databaseFault: 'failWrites' })
+    await page.getByRole('button', { name: t('common.clockIn'), exact: true }).click()
+    await page.getByRole('alert').waitFor()
+    await capture('write-failed')
 })
 
 test('a forgotten clock-out', async ({ page, preview, t, capture }) => {
@@ -91,4 +110,9 @@ test('an unreadable database', async ({ page, preview, t, capture }) => {
     await page.getByRole('tab', { name: t('common.tabs.clock') }).click()
     await page.getByText(t('common.loadFailedTitle')).waitFor()
     await capture('error')
+
+    await preview.setDevice({ databaseFault: 'blockReads' })
+    await page.getByRole('button', { name: t('common.retry') }).click()
+    await page.getByRole('progressbar').waitFor()
+    await capture('loading')
 })

@@ -50,16 +50,18 @@ test('rates of a deleted activity', async ({ page, preview, t, capture }) => {
 
 test('export settings', async ({ page, preview, t, capture }) => {
     await preview.open('/export-settings')
-    await page.getByLabel(t('exportSettings.name')).fill('Alex Lee')
+    await page.getByLabel(t('exportSettings.name')).fill('Night team')
     await capture('export-settings')
 })
 
 test('rates that fail to load', async ({ page, preview, t, capture }) => {
-    await preview.open(`/activities/${WORK_ID}`)
-    await page.getByText(t('pay.noRate'), { exact: true }).waitFor()
+    await preview.open(`/activities/${WORK_ID}`, {
+        payRates: [buildPayRate({ hourlyRateMinorUnits: 2150 })],
+    })
+    await page.getByText(/21[.,]50/).waitFor()
     await preview.setDevice({ databaseFault: 'failReads' })
     await page.getByRole('button', { name: t('pay.title') }).click()
-    await page.getByText(t('common.loadFailedTitle')).waitFor()
+    await page.getByRole('heading', { name: t('common.loadFailedTitle') }).waitFor()
     await capture('error')
 })
 
@@ -73,4 +75,9 @@ test('report actions', async ({ page, preview, t, capture }) => {
     await preview.open('/reports', { entries: [entry] })
     await exportButton.scrollIntoViewIfNeeded()
     await capture('actions')
+
+    await preview.setDevice({ externalApps: 'unavailable' })
+    await page.getByRole('button', { name: t('reports.export'), exact: true }).click()
+    await page.getByText(t('reports.exportFailed')).waitFor()
+    await capture('export-failed')
 })

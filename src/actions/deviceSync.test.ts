@@ -10,6 +10,7 @@ import {
     waitForSync,
 } from '../../test/notifications'
 import { parseTime } from '../../test/time'
+import { runClockCommand } from './clockCommand'
 import { clearNotifications, syncDevice } from './deviceSync'
 import { loadReminder, loadReminders, setReminderEnabled } from './reminders'
 import { updateSettings } from './settings'
@@ -315,5 +316,23 @@ describe('clearNotifications', () => {
         await clearNotifications(context)
 
         expect(scheduler).toMatchObject({ scheduled: [], presented: [] })
+    })
+})
+
+describe('a delivered reminder', () => {
+    it('is dismissed once the user has clocked', async () => {
+        const context = await createPermittedContext({
+            now: '2026-06-10 11:00',
+            reminders: [LUNCH],
+            entries: [buildEntry({ start: '2026-06-10 09:00', end: null })],
+        })
+        await syncDevice(context)
+        context.services.nowMs = parseTime('2026-06-10 12:00')
+        context.services.scheduler.deliverDue()
+
+        await runClockCommand(context, { kind: 'clockOut' })
+        await syncDevice(context)
+
+        expect(context.services.scheduler.presented).toEqual([])
     })
 })

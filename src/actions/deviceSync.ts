@@ -1,6 +1,7 @@
 import type { Mutex } from 'async-mutex'
 import type { DeviceStateKey } from '../db/deviceStateTable'
 import type { TableName, Transaction } from '../db/tables'
+import type { ClockState } from '../domain/clockState'
 import type { NotificationRequest } from '../domain/notification'
 import {
     FAILED_GROUP_IDS_KEY,
@@ -17,6 +18,7 @@ export interface SyncState {
     /** The JSON of the plan that the last sync applied. */
     planJson: string | null
     labelsJson: string | null
+    clockKind: ClockState['kind'] | null
 }
 
 /** `always` also detects what changed outside the app: the zone, a permission or a lost trigger. */
@@ -63,7 +65,7 @@ function storeSyncResult(
     })
 }
 
-/** Dismisses the delivered reminders that `groups` no longer has, and shows `status` or removes it. */
+/** Dismisses the delivered reminders that are not in `groups`, and shows `status` or removes it. */
 async function syncPresentedNotifications(
     { repository, services: { scheduler } }: ActionContext,
     groups: readonly TriggerGroup[],
@@ -106,7 +108,11 @@ function runSync(context: ActionContext, mode: SyncMode): Promise<boolean> {
         const isPermitted = permissions.notifications === 'granted'
         const { timeZone } = services.locale.getLocale()
         const result = await syncTriggers(services, plan.groups, { permissions, timeZone })
-        await syncPresentedNotifications(context, plan.groups, isPermitted ? plan.status : null)
+        // A reminder from before the user clocked is answered, and its button would act on a later shift.
+        const hasClockChanged = state.clockKind !== null && state.clockKind !== plan.clockKind
+        state.clockKind = plan.clockKind
+        const validGroups = hasClockChanged ? [] : plan.groups
+        await syncPresentedNotifications(context, validGroups, isPermitted ? plan.status : null)
         // iOS can refuse to schedule without permission, which the permission banner already explains.
         return storeSyncResult(context, isPermitted ? result : { ...result, failedGroupIds: [] })
     })

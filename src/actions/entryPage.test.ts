@@ -229,6 +229,8 @@ describe('search', () => {
         ['muller', ['2026-06-03 1 1:00']],
         ['café', ['2026-06-03 2 3:00']],
         ['r_sum', []],
+        ['done resume', ['2026-06-01 1 1:00']],
+        ['work cafe', ['2026-06-03 1 2:00']],
     ])('for "%s" finds %j', async (searchText, expectedDays) => {
         expect(await describeDays({ entries: buildNotes() }, { searchText })).toEqual(expectedDays)
     })

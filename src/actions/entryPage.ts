@@ -8,10 +8,13 @@ import type { ActionContext } from './context'
 
 const ENTRIES_PER_PAGE = 20
 
+// Keeps pasted text below SQLite's limit on the depth of an expression.
+const MAX_SEARCH_TERM_COUNT = 50
+
 export interface EntryPageParams {
     /** Missing or empty means every activity. */
     activityIds?: readonly string[]
-    /** Looked for in notes and activity names. */
+    /** Each of its words is looked for in notes and activity names. */
     searchText?: string
     /** The newest day of the page. Missing or null starts at the newest entry. */
     endDate?: LocalDate | null
@@ -34,10 +37,14 @@ async function buildFilter(
     const text = searchText.trim()
     if (text === '') return { activityIds }
 
-    const matchingActivityIds = (await queries.activities.list())
-        .filter((activity) => foldForSearch(activity.name).includes(foldForSearch(text)))
-        .map((activity) => activity.id)
-    return { activityIds, search: { text, matchingActivityIds } }
+    const activities = await queries.activities.list()
+    const searchTerms = text.split(/\s+/, MAX_SEARCH_TERM_COUNT).map((word) => ({
+        text: word,
+        matchingActivityIds: activities
+            .filter(({ name }) => foldForSearch(name).includes(foldForSearch(word)))
+            .map(({ id }) => id),
+    }))
+    return { activityIds, searchTerms }
 }
 
 export async function loadEntryPage(

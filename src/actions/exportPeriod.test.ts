@@ -376,6 +376,18 @@ describe('privacy', () => {
 })
 
 describe('result', () => {
+    it('names the file after the one filtered activity, without its punctuation', async () => {
+        const activity = buildActivity({ name: '../Müller & Co?' })
+        const entries = [{ ...buildMorning(), activityId: activity.id }]
+        const context = await createTestContext({ activities: [activity], entries })
+
+        await exportPeriod(context, { ...ALL_OF_JUNE, activityIds: [activity.id] })
+
+        expect([...context.services.files.contentByUri.keys()]).toEqual([
+            'file:///cache/Hourmark Müller Co 2026-06-01 to 2026-06-30.xlsx',
+        ])
+    })
+
     it('shares an .xlsx file with its media type', async () => {
         const context = await createTestContext({ entries: [buildMorning()] })
 

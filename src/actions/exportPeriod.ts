@@ -1,3 +1,4 @@
+import { getItem } from '../domain/array'
 import { getPayRange } from '../domain/pay'
 import { getPeriodRange } from '../domain/period'
 import type { Settings } from '../domain/types'
@@ -69,6 +70,12 @@ function listPayDetails(
     ]
 }
 
+/** Naming the one filtered activity keeps the files for different clients apart. */
+function formatFileName(periodName: string, activityName: string): string {
+    const words = activityName.match(/[\p{L}\p{N}]+/gu) ?? []
+    return `${['Hourmark', ...words, periodName].join(' ')}.xlsx`
+}
+
 /** Builds the period's workbook and opens the share sheet. `shared` does not mean that the user sent it. */
 export async function exportPeriod(
     { repository, services }: ActionContext,
@@ -107,7 +114,13 @@ export async function exportPeriod(
     })
 
     await services.sharing.shareFile({
-        uri: await services.files.writeCacheFile(`Hourmark ${periodName}.xlsx`, bytes),
+        uri: await services.files.writeCacheFile(
+            formatFileName(
+                periodName,
+                activityIds.length === 1 ? getItem(rows, 0).activityName : '',
+            ),
+            bytes,
+        ),
         mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
         uti: 'org.openxmlformats.spreadsheetml.sheet',
         dialogTitle: localization.t('reports.export'),

@@ -30,6 +30,24 @@ function buildTime(text: string) {
 }
 
 describe('saveManualEntry', () => {
+    it.each([
+        ['makes its activity the last one used', [], true],
+        [
+            'leaves the last activity alone while an entry is open',
+            [buildEntry({ start: '2026-06-10 14:45', end: null })],
+            false,
+        ],
+    ])('%s', async (_title, entries, isExpectedLast) => {
+        const studio = buildActivity({ name: 'Studio' })
+        const context = await createTestContext({ activities: [studio], entries })
+
+        await saveManualEntry(context, buildInput('13:00', '14:30', { activityId: studio.id }))
+
+        expect((await context.repository.settings.get()).lastActivityId).toBe(
+            isExpectedLast ? studio.id : null,
+        )
+    })
+
     it('stores a closed manual entry without a location although capture is on', async () => {
         const context = await createTestContext({ settings: { locationEnabled: true } })
 

@@ -92,6 +92,10 @@ export function saveManualEntry(
             await transaction.entries.insert(
                 buildEntries(services, { ...input, ...validation }, nowMs),
             )
+            // While an entry is open, its activity stays the last one used.
+            if ((await transaction.entries.getOpen()) === null) {
+                await transaction.settings.update({ lastActivityId: input.activityId })
+            }
         }
         return validation
     })

@@ -6,6 +6,7 @@ import {
     type OneOffReminder,
 } from '../domain/alert'
 import { getItem } from '../domain/array'
+import type { ClockState } from '../domain/clockState'
 import { getLocalDate } from '../domain/localDate'
 import type { NotificationRequest } from '../domain/notification'
 import type { Activity, Reminder } from '../domain/types'
@@ -29,6 +30,7 @@ interface NotificationPlan {
     labels: SchedulerLabels
     groups: TriggerGroup[]
     status: NotificationRequest | null
+    clockKind: ClockState['kind']
 }
 
 type Content = Omit<NotificationRequest, 'id' | 'trigger'>
@@ -142,5 +144,6 @@ export async function loadNotificationPlan(context: ActionContext): Promise<Noti
                 .flatMap((reminder) => buildReminderGroups(reminder, state, t)),
         ],
         status: buildStatusRequest(state, await transaction.activities.list(), localization, nowMs),
+        clockKind: state.clock.kind,
     }))
 }

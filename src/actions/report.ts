@@ -3,6 +3,7 @@ import { buildPayReport, getPayRange, type PayReport } from '../domain/pay'
 import { getAdjacentPeriod, getPeriodRange, type Period } from '../domain/period'
 import { buildReport, sumPeriodMs, type Report } from '../domain/report'
 import {
+    countWorkedDays,
     getBarUnit,
     listSubtotals,
     listWeekSubtotals,
@@ -25,6 +26,7 @@ export interface ReportData {
     pay: PayReport | null
     bars: Subtotal[]
     weeks: WeekSubtotal[]
+    averagePerWorkedDayMs: number
     previousTotalMinutes: number
 }
 
@@ -52,6 +54,8 @@ export async function loadReport(
         pay: buildPayReport({ entries, period, roundingMin, nowMs, rates, weekStart }),
         bars: listSubtotals(report, period, getBarUnit(period), settings),
         weeks: listWeekSubtotals(report, period, settings),
+        averagePerWorkedDayMs:
+            report.totalMs / Math.max(1, countWorkedDays(entries, period, nowMs)),
         previousTotalMinutes: roundToMinutes(
             sumPeriodMs({ entries: previousEntries, period: previousPeriod, roundingMin, nowMs }),
         ),

@@ -41,7 +41,7 @@ export async function openContext(services: Services): Promise<ActionContext> {
         services,
         noteDrafts: new Map(),
         pendingCaptures: new Set(),
-        syncState: { mutex: new Mutex(), planJson: null, labelsJson: null },
+        syncState: { mutex: new Mutex(), planJson: null, labelsJson: null, clockKind: null },
         backupMutex: new Mutex(),
     }
 }

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
         paddingRight: SPACING.md,
     },
     title: { flex: 1 },
-    calendar: { height: CALENDAR_HEIGHT, flexShrink: 1 },
+    calendar: { height: CALENDAR_HEIGHT, flexShrink: 1, marginHorizontal: SPACING.xs },
 })

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
         gap: SPACING.sm,
         paddingLeft: SPACING.lg,
         paddingRight: 14,
-        paddingVertical: SPACING.xs,
+        paddingVertical: SPACING.md,
     },
     value: { ...TABULAR_DIGITS, flex: 1, letterSpacing: 0 },
 })

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useLocalization } from '../context/localization'
 import type { Query } from '../store/useQuery'
-import { SPACING } from '../theme/tokens'
+import { useAppTheme } from '../theme/theme'
+import { RADIUS, SPACING } from '../theme/tokens'
 import { EmptyState } from './EmptyState'
 
 // Most queries finish sooner, and a spinner shown for them would only flicker.
@@ -11,6 +12,7 @@ const SPINNER_DELAY_MS = 250
 
 export function LoadingState(): ReactNode {
     const { t } = useLocalization()
+    const { colors } = useAppTheme()
     const [isSpinnerVisible, setIsSpinnerVisible] = useState(false)
 
     useEffect(() => {
@@ -25,7 +27,11 @@ export function LoadingState(): ReactNode {
     return (
         <View style={styles.loading}>
             {isSpinnerVisible && (
-                <ActivityIndicator size="large" aria-label={t('common.loading')} />
+                <ActivityIndicator
+                    size="large"
+                    style={[styles.spinner, { backgroundColor: colors.surface }]}
+                    aria-label={t('common.loading')}
+                />
             )}
         </View>
     )
@@ -58,5 +64,7 @@ export function QueryView<Data>({
 }
 
 const styles = StyleSheet.create({
+    // The background keeps it readable over an outdated list.
+    spinner: { padding: SPACING.lg, borderRadius: RADIUS.full },
     loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
 })

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { useLocalization } from '../context/localization'
-import { parseTimeOfDay } from '../domain/timeOfDay'
+import { lacksMeridiem, parseTimeOfDay, parseTwelveHourTime } from '../domain/timeOfDay'
 import type { TimeOfDay } from '../domain/types'
 import { useAppTheme } from '../theme/theme'
 import type { FieldProps } from './FieldFrame'
@@ -23,16 +23,19 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
     const { t, formatter } = useLocalization()
     const { colors } = useAppTheme()
     const [isFocused, setIsFocused] = useState(false)
+    const [timeAtFocus, setTimeAtFocus] = useState(value)
     const [isPicking, setIsPicking] = useState(false)
 
+    const parseText = (typedText: string): TimeOfDay | null =>
+        formatter.is24Hour
+            ? parseTimeOfDay(typedText)
+            : parseTwelveHourTime(typedText, timeAtFocus ?? NOON)
     const formatValue = (time: TimeOfDay | null): string =>
         time === null ? '' : formatter.formatTimeOfDay(time)
     const [text, setTypedText] = useTypedText(formatValue(value), (typedText) =>
-        formatValue(parseTimeOfDay(typedText)),
+        formatValue(parseText(typedText)),
     )
-    // On a 12-hour phone, "5:30" is easily meant as PM, so the field says how it reads the text.
-    const isMeridiemMissing =
-        !formatter.is24Hour && value !== null && value.hour < 12 && !/a/i.test(text)
+    const isMeridiemMissing = !formatter.is24Hour && lacksMeridiem(text)
     const isUnreadable = !isFocused && value === null && text.trim() !== ''
     const error = isUnreadable
         ? t('common.invalidTime', { example: formatter.formatTimeOfDay(EXAMPLE_TIME) })
@@ -57,6 +60,7 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
                 keyboardType={formatter.is24Hour ? 'number-pad' : 'numbers-and-punctuation'}
                 onFocus={() => {
                     setIsFocused(true)
+                    setTimeAtFocus(value)
                 }}
                 onBlur={() => {
                     setIsFocused(false)
@@ -64,7 +68,7 @@ export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeField
                 }}
                 onChangeText={(nextText) => {
                     setTypedText(nextText)
-                    onChange(parseTimeOfDay(nextText))
+                    onChange(parseText(nextText))
                 }}
                 trailing={
                     <IconButton

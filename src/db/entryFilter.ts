@@ -5,8 +5,8 @@ import { buildPlaceholders } from './sql'
 export interface EntryFilter {
     /** Missing or empty means every activity. */
     activityIds?: readonly string[]
-    /** Keeps the entries whose note contains `text`, and all those of `matchingActivityIds`. */
-    search?: { text: string; matchingActivityIds: readonly string[] }
+    /** An entry must match each term: by containing `text` in its note, or by its activity. */
+    searchTerms?: readonly { text: string; matchingActivityIds: readonly string[] }[]
 }
 
 export interface SqlFragment {
@@ -14,14 +14,16 @@ export interface SqlFragment {
     parameters: SqlValue[]
 }
 
-export function buildFilterCondition({ activityIds = [], search }: EntryFilter): SqlFragment {
+export function buildFilterCondition({
+    activityIds = [],
+    searchTerms = [],
+}: EntryFilter): SqlFragment {
     const conditions = ['TRUE']
     const parameters: SqlValue[] = [...activityIds]
     if (activityIds.length > 0) {
         conditions.push(`activityId IN (${buildPlaceholders(activityIds.length)})`)
     }
-    if (search) {
-        const { text, matchingActivityIds } = search
+    for (const { text, matchingActivityIds } of searchTerms) {
         // Unlike LIKE, instr has no wildcards.
         conditions.push(
             `(activityId IN (${buildPlaceholders(matchingActivityIds.length)}) OR instr(foldedNote, ?) > 0)`,

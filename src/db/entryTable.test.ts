@@ -33,7 +33,7 @@ describe('entry table', () => {
                 entries.update(entry.id, { ...changes, updatedAt: 1 }),
             )
 
-            const filter = { search: { text, matchingActivityIds: [] } }
+            const filter = { searchTerms: [{ text, matchingActivityIds: [] }] }
             expect(await repository.entries.listMatchesInRange(JUNE, filter)).toHaveLength(
                 expectedCount,
             )

@@ -10,6 +10,7 @@ export type ClockState =
     | { kind: 'onBreak'; entry: TimeEntry; startAt: number }
 
 const OVERLONG_ENTRY_MS = 16 * HOUR_MS
+const LONG_BREAK_MS = 2 * HOUR_MS
 
 /** `currentEntry` is the open entry or, if there is none, the entry that starts last. */
 export function getClockState(currentEntry: TimeEntry | null, nowMs: number): ClockState {
@@ -32,6 +33,11 @@ export function getPreferredActivityId(
 /** True if `entry` is so long that the user has probably forgotten to clock out. */
 export function isOverlong(entry: TimeEntry, nowMs: number): boolean {
     return getDurationMs(entry, nowMs) > OVERLONG_ENTRY_MS
+}
+
+/** True if the break is so long that the user may have forgotten to resume. */
+export function isOnLongBreak(state: ClockState, nowMs: number): boolean {
+    return state.kind === 'onBreak' && nowMs - state.startAt >= LONG_BREAK_MS
 }
 
 /** A clock-in reminder is suppressed while an entry is open, and a clock-out reminder while none is. */

@@ -1,10 +1,12 @@
 import { allocateByLargestRemainder } from './allocation'
 import { getItem } from './array'
 import { MINUTE_MS } from './duration'
+import { getEffectiveEndAt } from './entry'
 import { addDays, countDaysBetween } from './localDate'
-import { getPeriod, type Period, type PeriodSettings } from './period'
+import { getPeriod, getPeriodRange, type Period, type PeriodSettings } from './period'
 import { sumTotals, type Report, type TimeTotal } from './report'
-import type { LocalDate } from './types'
+import { appendShifts, type Shift } from './shift'
+import type { EntrySpan, LocalDate } from './types'
 
 export type SubtotalUnit = 'day' | 'weekly' | 'monthly' | 'yearly'
 
@@ -80,8 +82,19 @@ export function listWeekSubtotals(
     }))
 }
 
-/** A worked day is a calendar day that has time. */
-export function getAveragePerWorkedDayMs(report: Report): number {
-    const workedDayCount = report.days.filter((day) => day.totalMs > 0).length
-    return workedDayCount === 0 ? 0 : report.totalMs / workedDayCount
+/** The days on which the shifts with time in `period` start, so that a night shift is one day. */
+export function countWorkedDays(
+    entries: readonly EntrySpan[],
+    period: Period,
+    nowMs: number,
+): number {
+    const range = getPeriodRange(period)
+    const workedEntries = entries.filter(
+        (entry) =>
+            Math.min(getEffectiveEndAt(entry, nowMs), range.endAt) >
+            Math.max(entry.startAt, range.startAt),
+    )
+    const shifts: Shift[] = []
+    appendShifts(shifts, workedEntries, new Set())
+    return new Set(shifts.map((shift) => shift.date)).size
 }

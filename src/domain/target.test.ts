@@ -1,6 +1,7 @@
+import { buildEntry } from '../../test/builders'
 import { parseTime } from '../../test/time'
 import { HOUR_MS } from './duration'
-import { getTargetProgress, parseTargetMinutes } from './target'
+import { buildWorkday, getTargetProgress, parseTargetMinutes } from './target'
 
 function buildWorkdayRunningSince(start) {
     return {
@@ -57,5 +58,23 @@ describe('parseTargetMinutes', () => {
         ['all day', null],
     ])('reads "%s" as %s', (text, expectedMinutes) => {
         expect(parseTargetMinutes(text)).toBe(expectedMinutes)
+    })
+})
+
+describe('buildWorkday', () => {
+    it.each([
+        ['2026-06-10 06:31', '2026-06-09'],
+        ['2026-06-10 11:00', '2026-06-10'],
+    ])('after a night shift that ended at 06:30, is at %s the day %s', (now, expectedDate) => {
+        const entries = [buildEntry({ start: '2026-06-09 22:00', end: '2026-06-10 06:30' })]
+
+        const workday = buildWorkday({
+            entries,
+            activities: [],
+            targets: [],
+            nowMs: parseTime(now),
+        })
+
+        expect(workday.date).toBe(expectedDate)
     })
 })

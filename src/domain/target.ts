@@ -1,4 +1,4 @@
-import { MINUTE_MS, parseDurationMinutes } from './duration'
+import { HOUR_MS, MINUTE_MS, parseDurationMinutes } from './duration'
 import { findInEffect } from './effectiveDate'
 import { MAX_TARGET_MINUTES } from './limits'
 import { getLocalDate } from './localDate'
@@ -6,6 +6,8 @@ import { appendShifts, findShiftInProgress, getExcludedActivityIds, type Shift }
 import type { Activity, DailyTarget, EntrySpan, LocalDate } from './types'
 
 export const DEFAULT_TARGET_MINUTES = 8 * 60
+
+const RECENT_SHIFT_MS = 4 * HOUR_MS
 
 /** Null unless `text` is a duration from one minute to 24 hours. */
 export function parseTargetMinutes(text: string): number | null {
@@ -19,7 +21,7 @@ export function getTargetMinutes(targets: readonly DailyTarget[], date: LocalDat
     return targetMinutes === 0 ? null : targetMinutes
 }
 
-/** The day that work counts toward now: today, or the day on which the shift in progress started. */
+/** The day that work counts toward now: today, or the day on which the current or just finished shift started. */
 export interface Workday {
     date: LocalDate
     isTargetSet: boolean
@@ -38,6 +40,13 @@ interface WorkdayInput {
     nowMs: number
 }
 
+/** The shift in progress or just finished: after a night shift, its progress must not vanish at clock-out. */
+function findRecentShift(shifts: readonly Shift[], nowMs: number): Shift | undefined {
+    return (
+        findShiftInProgress(shifts, nowMs) ?? findShiftInProgress(shifts, nowMs - RECENT_SHIFT_MS)
+    )
+}
+
 export function buildWorkday({ entries, activities, targets, nowMs }: WorkdayInput): Workday {
     const today = getLocalDate(nowMs)
     // The switch that excludes an activity is hidden while there is no target.
@@ -46,7 +55,7 @@ export function buildWorkday({ entries, activities, targets, nowMs }: WorkdayInp
 
     const shifts: Shift[] = []
     appendShifts(shifts, entries, excludedActivityIds)
-    const date = findShiftInProgress(shifts, nowMs)?.date ?? today
+    const date = findRecentShift(shifts, nowMs)?.date ?? today
     const targetMinutes = getTargetMinutes(targets, date)
     const runningEntry = entries.find(
         (entry) => entry.endAt === null && !excludedActivityIds.has(entry.activityId),

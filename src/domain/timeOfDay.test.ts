@@ -1,4 +1,4 @@
-import { parseTimeOfDay } from './timeOfDay'
+import { parseTimeOfDay, parseTwelveHourTime } from './timeOfDay'
 
 describe('parseTimeOfDay', () => {
     it.each([
@@ -18,5 +18,20 @@ describe('parseTimeOfDay', () => {
 
     it.each(['', '24:00', '9:60', '9:5', '13 pm', '0 am', 'noon'])('refuses "%s"', (text) => {
         expect(parseTimeOfDay(text)).toBeNull()
+    })
+})
+
+describe('parseTwelveHourTime', () => {
+    it.each([
+        ['5', 15, 17],
+        ['9', 11, 9],
+        ['2', 9, 14],
+        ['11:30', 0, 23],
+        ['12:15', 23, 0],
+        ['5a', 15, 5],
+        ['05:00', 15, 5],
+        ['17:00', 5, 17],
+    ])('reads "%s" near hour %i as hour %i', (text, nearHour, expectedHour) => {
+        expect(parseTwelveHourTime(text, { hour: nearHour, minute: 0 })?.hour).toBe(expectedHour)
     })
 })

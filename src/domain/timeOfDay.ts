@@ -15,3 +15,19 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
     if (hour < 1 || hour > 12) return null
     return { hour: (hour % 12) + (meridiem === 'p' ? 12 : 0), minute }
 }
+
+/** True for a time such as `5:30`, which on a 12-hour clock is either AM or PM. `05:30` is not. */
+export function lacksMeridiem(text: string): boolean {
+    const time = parseTimeOfDay(text)
+    return time !== null && time.hour <= 12 && !/^\s*0|[ap]/i.test(text)
+}
+
+/** Like `parseTimeOfDay`, but a time without AM or PM is the one nearer to `nearTime`. */
+export function parseTwelveHourTime(text: string, nearTime: TimeOfDay): TimeOfDay | null {
+    const time = parseTimeOfDay(text)
+    if (time === null || !lacksMeridiem(text)) return time
+
+    const hoursApart = Math.abs(time.hour - nearTime.hour)
+    const isOtherHalfNearer = Math.min(hoursApart, 24 - hoursApart) > 6
+    return isOtherHalfNearer ? { ...time, hour: (time.hour + 12) % 24 } : time
+}

@@ -3,6 +3,7 @@ import {
     createWallTimeInput,
     getInputInstant,
     inferDate,
+    inferRecentDate,
     type WallTimeInput,
 } from './wallTimeInput'
 
@@ -79,5 +80,17 @@ describe('inferDate', () => {
         const input = inferDate({ time: { hour: 0, minute: 30 }, occurrence: null }, anchor)
 
         expect(input.date).toBe('2026-11-02')
+    })
+})
+
+describe('inferRecentDate', () => {
+    it.each([
+        ['2026-06-10 00:20', 22, '2026-06-09'],
+        ['2026-06-10 00:20', 0, '2026-06-10'],
+        ['2026-06-10 15:00', 16, '2026-06-10'],
+    ])('at %s dates hour %i on %s', (now, hour, expectedDate) => {
+        const input = { time: { hour, minute: 0 }, occurrence: null }
+
+        expect(inferRecentDate(input, parseTime(now)).date).toBe(expectedDate)
     })
 })

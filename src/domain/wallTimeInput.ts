@@ -1,3 +1,4 @@
+import { HOUR_MS } from './duration'
 import { addDays, getLocalDate } from './localDate'
 import type { LocalDate, TimeOfDay } from './types'
 import { getTimeOfDay, resolveWallTime } from './wallTime'
@@ -51,4 +52,14 @@ export function inferDate(input: TimeInput, anchor: WallTimeInput): WallTimeInpu
         (instantMs) => instantMs > anchorMs,
     )
     return isLaterOnSameDay ? sameDayInput : { ...sameDayInput, date: addDays(anchor.date, 1) }
+}
+
+const RECENT_PAST_MS = 12 * HOUR_MS
+
+/** Dates `input` yesterday if that is within the last 12 hours, as 22:00 is at 00:20, and otherwise today. */
+export function inferRecentDate(input: TimeInput, nowMs: number): WallTimeInput {
+    const today = getLocalDate(nowMs)
+    const yesterdayInput = { ...input, date: addDays(today, -1) }
+    const isRecent = (getInputInstant(yesterdayInput) ?? -Infinity) >= nowMs - RECENT_PAST_MS
+    return isRecent ? yesterdayInput : { ...input, date: today }
 }

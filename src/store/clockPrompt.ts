@@ -7,6 +7,8 @@ export type ClockPrompt =
     | { kind: 'futureEntry'; entry: TimeEntry; activityId: string }
     /** When the user finished the open entry, which has run for over 16 hours. */
     | { kind: 'overlongEntry' }
+    /** Whether the user went back to `activityId` without resuming. */
+    | { kind: 'longBreak'; activityId: string }
     | { kind: 'clockInEarlier'; activityId: string }
     | { kind: 'clockOutEarlier' }
     | { kind: 'switchActivity' }

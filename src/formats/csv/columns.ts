@@ -7,7 +7,7 @@ import { foldForSearch } from '../../domain/text'
  */
 const NAMES_BY_ROLE = {
     activity:
-        'activity, activity name, tatigkeit, taetigkeit, aktivitat, project, project name, projekt, job, task, aufgabe, client, customer, kunde',
+        'activity, activity name, tatigkeit, taetigkeit, aktivitat, project, project name, projekt, job, task, aufgabe, client, customer, kunde, subject, course, fach, kurs, modul, category, kategorie',
     client: 'client, client name, customer, kunde',
     note: 'note, notes, description, comment, comments, notiz, notizen, beschreibung, kommentar, bemerkung, bemerkungen, anmerkung, memo, remarks, details',
     type: 'type, typ',

@@ -19,10 +19,13 @@ it.each([
     expect(screen.getByRole('button', { name: `Hourly rate, ${description}` })).toBeOnTheScreen()
 })
 
-it('opens the rates of the activity', async () => {
-    const app = await renderApp({ url: ACTIVITY_URL })
+it.each([
+    ['the form for a first rate', [], '/rates/edit'],
+    ['the rates of the activity', [RATE], `/rates/${WORK_ID}`],
+])('opens %s', async (_description, payRates, expectedPathname) => {
+    const app = await renderApp({ url: ACTIVITY_URL, payRates })
 
     await app.user.press(screen.getByRole('button', { name: /^Hourly rate/ }))
 
-    expect(app.getPathname()).toBe(`/rates/${WORK_ID}`)
+    expect(app.getPathname()).toBe(expectedPathname)
 })

@@ -9,7 +9,7 @@ import { useAppStore } from '../../store/appStore'
 import { useQuery } from '../../store/useQuery'
 import { ListRow } from '../../components/ListRow'
 
-/** A row of a `Section` that shows an activity's current rate and opens its rates. */
+/** A row of a `Section` that shows an activity's current rate and opens its rates, or the form for the first. */
 export function RateSummaryRow({ activityId }: Readonly<{ activityId: string }>): ReactNode {
     const localization = useLocalization()
     const { t, formatter } = localization
@@ -35,7 +35,8 @@ export function RateSummaryRow({ activityId }: Readonly<{ activityId: string }>)
             title={t('pay.title')}
             description={data && describeRates(data.rates)}
             onPress={() => {
-                router.navigate({ pathname: '/rates/[activityId]', params: { activityId } })
+                const pathname = data?.rates.length === 0 ? '/rates/edit' : '/rates/[activityId]'
+                router.navigate({ pathname, params: { activityId } })
             }}
         />
     )

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { EmptyState } from '../../components/EmptyState'
 import { useLocalization } from '../../context/localization'
 import { getDefaultActivity, listActiveActivities } from '../../domain/activity'
-import { getPreferredActivityId, type ClockState } from '../../domain/clockState'
+import { getPreferredActivityId, isOnLongBreak, type ClockState } from '../../domain/clockState'
 import type { Workday } from '../../domain/target'
 import { useAppStore } from '../../store/appStore'
 import { SPACING } from '../../theme/tokens'
@@ -56,6 +56,15 @@ export function ClockPanel({ state, workday, nowMs }: Readonly<ClockPanelProps>)
     // A pick applies to the next clock-in only.
     if (state.kind === 'in' && pickedId !== null) setPickedId(null)
 
+    // An activity that is added from here is picked, or the next tap would clock in to the old one.
+    const [idsBeforeAdding, setIdsBeforeAdding] = useState<readonly string[] | null>(null)
+    const addedActivity =
+        idsBeforeAdding && activities.find(({ id }) => !idsBeforeAdding.includes(id))
+    if (addedActivity) {
+        setIdsBeforeAdding(null)
+        setPickedId(addedActivity.id)
+    }
+
     const activeActivities = listActiveActivities(activities)
     const activity =
         state.kind === 'in'
@@ -80,7 +89,12 @@ export function ClockPanel({ state, workday, nowMs }: Readonly<ClockPanelProps>)
                     isOnBreak={state.kind === 'onBreak'}
                     activities={activeActivities}
                     activityId={activity.id}
+                    isLongBreak={isOnLongBreak(state, nowMs)}
                     onPickActivity={setPickedId}
+                    onAddActivity={() => {
+                        setIdsBeforeAdding(activities.map(({ id }) => id))
+                        router.navigate('/activities/new')
+                    }}
                 />
             )}
         </>

@@ -11,6 +11,7 @@ import { formatDuration, MINUTE_MS } from '../../domain/duration'
 import {
     createWallTimeInput,
     getInputInstant,
+    inferRecentDate,
     type WallTimeInput,
 } from '../../domain/wallTimeInput'
 import { describeEntryTimeError } from '../../i18n/entryTimeError'
@@ -48,6 +49,7 @@ export function EarlierTimeDialog({
     const [input, setInput] = useState(
         () => initialInput ?? createWallTimeInput(services.getNowMs()),
     )
+    const [isDateInferred, setIsDateInferred] = useState(initialInput === undefined)
     const [error, setError] = useState<string>()
     const instantMs = getInputInstant(input)
     const durationMs =
@@ -56,6 +58,12 @@ export function EarlierTimeDialog({
     function changeInput(nextInput: WallTimeInput): void {
         setInput(nextInput)
         setError(undefined)
+    }
+
+    function editFields(nextInput: WallTimeInput): void {
+        const shouldInferDate = isDateInferred && nextInput.date === input.date
+        setIsDateInferred(shouldInferDate)
+        changeInput(shouldInferDate ? inferRecentDate(nextInput, services.getNowMs()) : nextInput)
     }
 
     async function submitTime(): Promise<void> {
@@ -95,7 +103,7 @@ export function EarlierTimeDialog({
                 dateLabel={t('entryForm.date')}
                 timeLabel={timeLabel}
                 value={input}
-                onChange={changeInput}
+                onChange={editFields}
                 error={error}
             />
             {durationMs > 0 && error === undefined && (

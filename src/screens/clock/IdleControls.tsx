@@ -1,4 +1,3 @@
-import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { ActivityChips } from '../../components/ActivityChips'
 import { Chip } from '../../components/Chip'
@@ -10,21 +9,30 @@ import { MainButtons, TextButtons } from './ButtonRows'
 
 interface IdleControlsProps {
     isOnBreak: boolean
+    isLongBreak: boolean
     activities: readonly Activity[]
     activityId: string
     onPickActivity: (activityId: string) => void
+    onAddActivity: () => void
 }
 
 /** The controls while no entry is open: clocked out, or on a break. */
 export function IdleControls({
     isOnBreak,
+    isLongBreak,
     activities,
     activityId,
     onPickActivity,
+    onAddActivity,
 }: Readonly<IdleControlsProps>): ReactNode {
     const { t } = useLocalization()
     const runCommand = useClockCommand()
     const setClockPrompt = useAppStore((state) => state.setClockPrompt)
+
+    function endShift(): void {
+        if (isLongBreak) setClockPrompt({ kind: 'longBreak', activityId })
+        else void runCommand({ kind: 'clockOut' })
+    }
 
     return (
         <>
@@ -32,7 +40,7 @@ export function IdleControls({
                 <MainButtons
                     secondary={{
                         label: t('common.endShift'),
-                        onPress: () => void runCommand({ kind: 'clockOut' }),
+                        onPress: endShift,
                     }}
                     primary={{
                         label: t('common.resume'),
@@ -50,9 +58,7 @@ export function IdleControls({
                         icon="plus"
                         label={t('clock.newActivity')}
                         accessibilityLabel={t('clock.addActivity')}
-                        onPress={() => {
-                            router.navigate('/activities/new')
-                        }}
+                        onPress={onAddActivity}
                     />
                 }
             />

@@ -8,6 +8,7 @@ import { useAppStore } from '../../store/appStore'
 import type { ClockPrompt } from '../../store/clockPrompt'
 import { useClockCommand } from '../../store/useClockCommand'
 import { EarlierTimeDialog } from './EarlierTimeDialog'
+import { LongBreakDialog } from './LongBreakDialog'
 
 interface IdlePromptDialogProps {
     prompt: ClockPrompt
@@ -70,6 +71,14 @@ export function IdlePromptDialog({
                             shouldEndFutureEntry: true,
                         })
                     }
+                    onDismiss={onDismiss}
+                />
+            )}
+            {prompt.kind === 'longBreak' && isOnBreak && (
+                <LongBreakDialog
+                    breakStartAt={state.startAt}
+                    nowMs={nowMs}
+                    activityId={prompt.activityId}
                     onDismiss={onDismiss}
                 />
             )}

@@ -4,6 +4,8 @@ import { Text } from 'react-native-paper'
 import { ActivityDot } from '../../components/ActivityDot'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
+import { allocateByLargestRemainder } from '../../domain/allocation'
+import { getItem } from '../../domain/array'
 import { formatDuration, formatMinutes } from '../../domain/duration'
 import type { Pay, PayReport } from '../../domain/pay'
 import type { Report } from '../../domain/report'
@@ -71,9 +73,13 @@ export function ActivityBreakdown({
     pay,
 }: Readonly<{ report: Report; pay: PayReport | null }>): ReactNode {
     const activities = useAppStore((state) => state.activities)
+    const exactPercents = report.rows.map(
+        ({ minutes }) => (100 * minutes) / Math.max(1, report.totalMinutes),
+    )
+    const percents = allocateByLargestRemainder(exactPercents, report.totalMinutes === 0 ? 0 : 100)
     return (
         <Section isPadded>
-            {report.rows.map(({ activityId, minutes }) => {
+            {report.rows.map(({ activityId, minutes }, index) => {
                 const activity = activities.find(({ id }) => id === activityId)
                 return (
                     activity && (
@@ -81,7 +87,7 @@ export function ActivityBreakdown({
                             key={activityId}
                             activity={activity}
                             minutes={minutes}
-                            share={minutes / Math.max(1, report.totalMinutes)}
+                            share={getItem(percents, index) / 100}
                             pay={pay?.payByActivityId.get(activityId)}
                         />
                     )

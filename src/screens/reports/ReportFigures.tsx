@@ -5,12 +5,11 @@ import { Figure } from '../../components/Figure'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { formatDuration, formatSignedDuration, MINUTE_MS } from '../../domain/duration'
-import { getAveragePerWorkedDayMs } from '../../domain/reportSubtotals'
 import { useAppStore } from '../../store/appStore'
 import { SPACING } from '../../theme/tokens'
 
 export function ReportFigures({
-    data: { report, pay, previousTotalMinutes },
+    data: { report, pay, averagePerWorkedDayMs, previousTotalMinutes },
 }: Readonly<{ data: ReportData }>): ReactNode {
     const { t, formatter } = useLocalization()
     const currencyCode = useAppStore((state) => state.settings.currencyCode)
@@ -37,7 +36,7 @@ export function ReportFigures({
                 <Figure
                     style={styles.half}
                     label={t('reports.average')}
-                    value={formatDuration(getAveragePerWorkedDayMs(report))}
+                    value={formatDuration(averagePerWorkedDayMs)}
                 />
                 <Figure
                     style={styles.half}

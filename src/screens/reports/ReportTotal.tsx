@@ -52,7 +52,7 @@ export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode
 }
 
 const styles = StyleSheet.create({
-    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+    row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
     total: {
         flexGrow: 1,
         flexShrink: 1,
@@ -61,5 +61,10 @@ const styles = StyleSheet.create({
         alignItems: 'baseline',
         columnGap: SPACING.sm,
     },
-    details: { alignItems: 'flex-end' },
+    details: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        columnGap: SPACING.sm,
+    },
 })

@@ -1,4 +1,5 @@
 import { useState, type ReactNode } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { loadReport } from '../../actions/report'
 import { IconButton } from '../../components/IconButton'
 import { Notice } from '../../components/Notice'
@@ -14,6 +15,9 @@ import { CustomRangeDialog } from './CustomRangeDialog'
 import { PeriodSelector } from './PeriodSelector'
 import { ReportActions } from './ReportActions'
 import { ReportContent } from './ReportContent'
+
+/** On a shorter screen, fixed buttons would leave too little room for the chart. */
+const MIN_HEIGHT_FOR_FOOTER = 640
 
 export function ReportsScreen(): ReactNode {
     const { t } = useLocalization()
@@ -31,6 +35,16 @@ export function ReportsScreen(): ReactNode {
     const activityIds = filterActivities.map((activity) => activity.id)
     const query = useQuery(loadReport, { period, activityIds, nowMs })
 
+    const { height, fontScale } = useWindowDimensions()
+    const hasRoomForFooter = height / fontScale >= MIN_HEIGHT_FOR_FOOTER
+    const reportActions = (
+        <ReportActions
+            period={period}
+            activityIds={activityIds}
+            entryCount={query.data?.report.entryCount ?? 0}
+        />
+    )
+
     function closeDialog(): void {
         setOpenDialog(null)
     }
@@ -38,13 +52,7 @@ export function ReportsScreen(): ReactNode {
     return (
         <Screen
             title={t('common.tabs.reports')}
-            footer={
-                <ReportActions
-                    period={period}
-                    activityIds={activityIds}
-                    entryCount={query.data?.report.entryCount ?? 0}
-                />
-            }
+            footer={hasRoomForFooter && reportActions}
             actions={
                 <>
                     <IconButton
@@ -87,6 +95,7 @@ export function ReportsScreen(): ReactNode {
             <QueryView query={query}>
                 {(data) => <ReportContent data={data} activityIds={activityIds} />}
             </QueryView>
+            {!hasRoomForFooter && reportActions}
             {openDialog === 'filter' && (
                 <ActivityFilterDialog
                     selectedIds={activityIds}

@@ -34,6 +34,21 @@ describe('launch', () => {
     })
 })
 
+describe('a screen that throws', () => {
+    it('is replaced by an error screen', async () => {
+        const app = await renderApp()
+        // React logs the error that the boundary catches.
+        jest.spyOn(console, 'error').mockImplementation(() => undefined)
+        app.services.palette.getSystemPalette = () => {
+            throw new Error('Palette is unavailable')
+        }
+
+        await app.openTab('Settings')
+
+        expect(screen.getByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen()
+    })
+})
+
 describe('navigation', () => {
     it('opens a tab from the bottom bar', async () => {
         const app = await renderApp()

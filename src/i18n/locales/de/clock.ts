@@ -44,6 +44,13 @@ export const clock: Translation<typeof english> = {
         title: 'Wann hast du aufgehört?',
         stillWorking: 'Ich arbeite noch',
     },
+    longBreak: {
+        title: 'Hast du weitergearbeitet?',
+        message:
+            'Deine Pause dauert schon {{duration}}. Falls nicht, endet deine Schicht um {{time}}.',
+        endShift: 'Nein, Schicht beenden',
+        resume: 'Ja, habe ich',
+    },
     futureEntry: {
         title: 'Anderen Eintrag jetzt beenden?',
         message:

@@ -15,7 +15,7 @@ export const csvImport: Translation<typeof english> = {
         simpleTimeTrackerHint: 'Exportiere deine Einträge als CSV',
         sheet: 'Deine eigene Tabelle',
         sheetHint:
-            'Spalten namens Datum, Beginn und Ende oder Dauer. Tätigkeit, Pause und Notiz sind optional.',
+            'Spalten namens Datum, Beginn und entweder Ende oder Dauer. Tätigkeit, Pause und Notiz sind optional.',
         hourmark: 'Ein Hourmark-Export',
         hourmarkHint: 'Speichere das erste Blatt als CSV',
         timeZoneHint:
@@ -37,9 +37,9 @@ export const csvImport: Translation<typeof english> = {
         noHeader:
             'Ihr fehlt eine Zeile mit Spaltennamen wie Datum, Beginn und Ende. Zeile {{line}} lautet „{{value}}“. Ergänze die Namen über dem ersten Eintrag.',
         noStartColumn:
-            'Unter den Spalten in Zeile {{line}} ({{value}}) fehlt die Startzeit. Nenne eine „Beginn“ oder exportiere einen detaillierten Bericht statt einer Zusammenfassung.',
+            'Unter den Spalten in Zeile {{line}} ({{value}}) fehlt die Startzeit. Nenne eine Spalte „Beginn“ oder exportiere einen detaillierten Bericht statt einer Zusammenfassung.',
         noEndColumn:
-            'Unter den Spalten in Zeile {{line}} ({{value}}) fehlt die Endzeit oder Dauer. Nenne eine „Ende“ oder „Dauer“.',
+            'Unter den Spalten in Zeile {{line}} ({{value}}) fehlt die Endzeit oder Dauer. Nenne eine Spalte „Ende“ oder „Dauer“.',
         unsupportedColumn:
             'Die Spalte „{{value}}“ in Zeile {{line}} könnte deine Stunden ändern, aber eine Zeile kann nur einen Beginn, ein Ende und eine Pause haben. Gib jedem Abschnitt eine eigene Zeile oder lösche die Spalte.',
         secondHeader:

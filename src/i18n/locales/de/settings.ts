@@ -10,7 +10,7 @@ export const settings: Translation<typeof english> = {
         data: 'Deine Daten',
     },
     sameAsPhone: 'Wie auf dem Telefon',
-    activeActivities: '{{count}} aktiv',
+    activeActivities: '{{count}} aktiv · Farben und Stundensätze',
     exportSettings: 'Dein Name, Standorte und Beträge',
     csvImport: 'Aus Toggl, Clockify oder einer Tabelle',
     location: {

@@ -41,6 +41,12 @@ export const clock = {
         title: 'When did you finish?',
         stillWorking: 'Still working',
     },
+    longBreak: {
+        title: 'Did you go back to work?',
+        message: 'You have been on a break for {{duration}}. If not, your shift ends at {{time}}.',
+        endShift: 'No, end shift',
+        resume: 'Yes, I did',
+    },
     futureEntry: {
         title: 'End the other entry now?',
         message:

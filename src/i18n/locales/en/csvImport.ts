@@ -12,7 +12,7 @@ export const csvImport = {
         simpleTimeTrackerHint: 'Export your records as CSV',
         sheet: 'Your own sheet',
         sheetHint:
-            'Columns named Date, Start, and End or Duration. Activity, Break and Note are optional.',
+            'Columns named Date, Start, and either End or Duration. Activity, Break and Note are optional.',
         hourmark: 'An Hourmark export',
         hourmarkHint: 'Save its first sheet as CSV',
         timeZoneHint:

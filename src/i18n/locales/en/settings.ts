@@ -7,7 +7,7 @@ export const settings = {
         data: 'Your data',
     },
     sameAsPhone: 'Same as phone',
-    activeActivities: '{{count}} active',
+    activeActivities: '{{count}} active · colors and hourly rates',
     exportSettings: 'Your name, locations and amounts',
     csvImport: 'From Toggl, Clockify or a spreadsheet',
     location: {
