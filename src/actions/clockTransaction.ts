@@ -72,7 +72,9 @@ async function createClockTransaction(
                 tapAt,
             )
             await transaction.entries.insert([entry])
-            await transaction.settings.update({ lastActivityId: activityId })
+            if (activityId !== settings.lastActivityId) {
+                await transaction.settings.update({ lastActivityId: activityId })
+            }
             return entry
         },
         async closeEntry(openEntry, endReason, earlierAt) {

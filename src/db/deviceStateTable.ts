@@ -27,7 +27,8 @@ export function createDeviceStateTable(database: Database): DeviceStateTable {
         },
         async set(key, value) {
             await database.runAsync(
-                'INSERT OR REPLACE INTO deviceState (name, value) VALUES (?, ?)',
+                `INSERT INTO deviceState (name, value) VALUES (?, ?)
+                ON CONFLICT (name) DO UPDATE SET value = excluded.value`,
                 [key.name, JSON.stringify(value)],
             )
         },

@@ -143,7 +143,6 @@ export async function parseBackup(
     const header = headerSchema.safeParse(json)
     if (!header.success) return createInvalidResult(describeIssue(header.error))
 
-    const entries: TimeEntry[] = []
     for (const [index, value] of header.data.entries.entries()) {
         if (index > 0 && index % ENTRIES_PER_BATCH === 0) {
             await onProgress(index / header.data.entries.length)
@@ -151,10 +150,10 @@ export async function parseBackup(
         const entry = entrySchema.safeParse(value)
         if (!entry.success)
             return createInvalidResult(describeIssue(entry.error, ['entries', index]))
-        entries.push(entry.data)
     }
 
-    const backup = { ...header.data, entries }
+    // The validated originals are kept: zod's copies would double the memory of a large file.
+    const backup = { ...header.data, entries: header.data.entries as TimeEntry[] }
     const inconsistency = findInconsistency(backup)
     return inconsistency === null ? { status: 'valid', backup } : createInvalidResult(inconsistency)
 }
