@@ -35,7 +35,7 @@ test('the buttons of the status notification take a break, resume and clock out'
     await expect(tray).toContainText(/Work, since 0?8:30/)
 
     await tray.getByRole('button', { name: 'Break', exact: true }).click()
-    await expect(page.getByText('Break started after 6:30')).toBeVisible()
+    await expect(page.getByText('Break started after 6:30 of work')).toBeVisible()
     await preview.setNow('2026-06-10 15:30')
     await tray.getByRole('button', { name: 'Resume' }).click()
     await expect(page.getByText('Resumed Work')).toBeVisible()

@@ -69,9 +69,11 @@ test('empty and failed', async ({ page, preview, t, capture }) => {
     await page.getByText(t('entries.empty.title')).waitFor()
     await capture('empty')
 
+    await preview.relaunch('/settings')
+    await page.getByText(t('common.off'), { exact: true }).waitFor()
     await preview.setDevice({ databaseFault: 'failReads' })
-    await page.getByRole('checkbox').last().click()
-    await page.getByText(t('common.loadFailedTitle')).waitFor()
+    await page.getByRole('tab', { name: t('common.tabs.entries') }).click()
+    await page.getByRole('heading', { name: t('common.loadFailedTitle') }).waitFor()
     await capture('error')
 })
 

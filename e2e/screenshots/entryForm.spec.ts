@@ -28,7 +28,7 @@ test('manual entry', async ({ page, preview, t, capture }) => {
     await page.getByRole('alert').waitFor()
     await capture('manual-overlap')
 
-    await getField(t('entryForm.start')).fill('11:00')
+    await getField(t('entryForm.start')).fill('11:00 am')
     await page.getByRole('button', { name: t('entryForm.break.add') }).click()
     await page.getByRole('radio', { name: t('entryForm.manual.duration') }).click()
     await getField(t('entryForm.manual.duration')).fill('14h')

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Text } from 'react-native-paper'
+import { Text, ThemeProvider } from 'react-native-paper'
 import { Calendar } from 'react-native-paper-dates'
 import { useLocalization } from '../context/localization'
 import { getDateParts, getDayStartMs, getLocalDate } from '../domain/localDate'
 import type { LocalDate } from '../domain/types'
 import { useAppStore } from '../store/appStore'
+import { useAppTheme } from '../theme/theme'
 import { SPACING } from '../theme/tokens'
 import { DialogSurface } from './DialogSurface'
 import { IconButton } from './IconButton'
@@ -37,6 +38,12 @@ export function DatePicker({
     onDismiss,
 }: Readonly<DatePickerProps>): ReactNode {
     const { t } = useLocalization()
+    const theme = useAppTheme()
+    // The library fades its month label, which would leave the secondary color below AA contrast.
+    const calendarTheme = {
+        ...theme,
+        colors: { ...theme.colors, onSurfaceVariant: theme.colors.onSurface },
+    }
     const locale = usePickerLocale()
     const weekStart = useAppStore((state) => state.settings.weekStart)
 
@@ -54,19 +61,21 @@ export function DatePicker({
                 <IconButton icon="close" label={t('common.cancel')} onPress={onDismiss} />
             </View>
             <View style={styles.calendar}>
-                <Calendar
-                    mode="single"
-                    dateMode="start"
-                    locale={locale}
-                    date={toDate(date)}
-                    validRange={{ startDate: toDate(minDate), endDate: toDate(maxDate) }}
-                    startYear={Math.min(1990, getDateParts(date).year)}
-                    endYear={Math.max(2100, getDateParts(date).year)}
-                    startWeekOnMonday={weekStart === 'mon'}
-                    onChange={(selection) => {
-                        if (selection.date) onPick(getLocalDate(selection.date.getTime()))
-                    }}
-                />
+                <ThemeProvider theme={calendarTheme}>
+                    <Calendar
+                        mode="single"
+                        dateMode="start"
+                        locale={locale}
+                        date={toDate(date)}
+                        validRange={{ startDate: toDate(minDate), endDate: toDate(maxDate) }}
+                        startYear={Math.min(1990, getDateParts(date).year)}
+                        endYear={Math.max(2100, getDateParts(date).year)}
+                        startWeekOnMonday={weekStart === 'mon'}
+                        onChange={(selection) => {
+                            if (selection.date) onPick(getLocalDate(selection.date.getTime()))
+                        }}
+                    />
+                </ThemeProvider>
             </View>
         </DialogSurface>
     )
@@ -81,5 +90,5 @@ const styles = StyleSheet.create({
         paddingRight: SPACING.md,
     },
     title: { flex: 1 },
-    calendar: { height: CALENDAR_HEIGHT, flexShrink: 1, marginHorizontal: SPACING.xs },
+    calendar: { height: CALENDAR_HEIGHT, flexShrink: 1, marginHorizontal: SPACING.sm },
 })

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react'
+import { useState, type ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
 import { useAppTheme } from '../theme/theme'
@@ -27,6 +27,14 @@ export function Dialog({
     children,
 }: Readonly<DialogProps>): ReactNode {
     const { colors } = useAppTheme()
+    const [viewportHeight, setViewportHeight] = useState(0)
+    const [contentHeight, setContentHeight] = useState(0)
+    // The divider shows that there is more to scroll to. Layout rounding can add a fraction of a point.
+    const dividerColor =
+        viewportHeight > 0 && contentHeight > viewportHeight + 1
+            ? colors.outlineVariant
+            : 'transparent'
+
     return (
         <DialogSurface title={title} onDismiss={onDismiss}>
             <ScrollView
@@ -34,6 +42,13 @@ export function Dialog({
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 tabIndex={0}
+                persistentScrollbar
+                onLayout={(event) => {
+                    setViewportHeight(event.nativeEvent.layout.height)
+                }}
+                onContentSizeChange={(_width, height) => {
+                    setContentHeight(height)
+                }}
                 contentContainerStyle={styles.body}
             >
                 <Text role="heading" variant="titleLarge" style={styles.padded}>
@@ -53,7 +68,7 @@ export function Dialog({
                     </View>
                 )}
             </ScrollView>
-            <View style={styles.actions}>
+            <View style={[styles.actions, { borderTopColor: dividerColor }]}>
                 {actions.map((action) => (
                     <Button key={action.label} variant="text" {...action} />
                 ))}
@@ -73,5 +88,6 @@ const styles = StyleSheet.create({
         justifyContent: 'flex-end',
         columnGap: SPACING.xs,
         padding: SPACING.md,
+        borderTopWidth: 1,
     },
 })

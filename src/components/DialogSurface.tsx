@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react'
 import { Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
-import { Modal, Portal } from 'react-native-paper'
+import { Modal, Portal, ThemeProvider } from 'react-native-paper'
 import { useLocalization } from '../context/localization'
 import { useAppStore } from '../store/appStore'
 import { useAppTheme } from '../theme/theme'
@@ -24,7 +24,13 @@ export function DialogSurface({
     children,
 }: Readonly<DialogSurfaceProps>): ReactNode {
     const { t } = useLocalization()
-    const backgroundColor = useAppTheme().colors.surfaceContainerHigh
+    const theme = useAppTheme()
+    const backgroundColor = theme.colors.surfaceContainerHigh
+    // Paper draws the dial and the progress track in `surfaceVariant`, which is nearly this background.
+    const dialogTheme = {
+        ...theme,
+        colors: { ...theme.colors, surfaceVariant: theme.colors.outlineVariant },
+    }
     const registerDialog = useAppStore((state) => state.registerDialog)
 
     useAnnouncement(title)
@@ -49,9 +55,11 @@ export function DialogSurface({
                             aria-label={title}
                             style={[styles.dialog, { backgroundColor }]}
                         >
-                            <ContainerColorContext value={backgroundColor}>
-                                {children}
-                            </ContainerColorContext>
+                            <ThemeProvider theme={dialogTheme}>
+                                <ContainerColorContext value={backgroundColor}>
+                                    {children}
+                                </ContainerColorContext>
+                            </ThemeProvider>
                         </View>
                     </Modal>
                 </View>

@@ -104,7 +104,11 @@ export function EntryRow(props: Readonly<EntryRowProps>): ReactNode {
             <View style={styles.row}>
                 <View style={[styles.accent, { backgroundColor: activity?.color }]} />
                 <View style={styles.text}>
-                    <Text variant="titleMedium" numberOfLines={2}>
+                    <Text
+                        variant="titleMedium"
+                        numberOfLines={2}
+                        android_hyphenationFrequency="normal"
+                    >
                         {activity?.name}
                     </Text>
                     <View style={styles.details}>

@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native'
 import { ActivityIndicator } from 'react-native-paper'
 import { useLocalization } from '../context/localization'
 import type { Query } from '../store/useQuery'
-import { useAppTheme } from '../theme/theme'
-import { RADIUS, SPACING } from '../theme/tokens'
+import { appendAlpha, useAppTheme } from '../theme/theme'
+import { SPACING } from '../theme/tokens'
 import { EmptyState } from './EmptyState'
 
 // Most queries finish sooner, and a spinner shown for them would only flicker.
 const SPINNER_DELAY_MS = 250
+
+/** Dims an outdated list below the spinner. */
+const SCRIM_OPACITY = 0.75
 
 export function LoadingState(): ReactNode {
     const { t } = useLocalization()
@@ -25,13 +28,14 @@ export function LoadingState(): ReactNode {
     }, [])
 
     return (
-        <View style={styles.loading}>
+        <View
+            style={[
+                styles.loading,
+                isSpinnerVisible && { backgroundColor: appendAlpha(colors.surface, SCRIM_OPACITY) },
+            ]}
+        >
             {isSpinnerVisible && (
-                <ActivityIndicator
-                    size="large"
-                    style={[styles.spinner, { backgroundColor: colors.surface }]}
-                    aria-label={t('common.loading')}
-                />
+                <ActivityIndicator size="large" aria-label={t('common.loading')} />
             )}
         </View>
     )
@@ -64,7 +68,5 @@ export function QueryView<Data>({
 }
 
 const styles = StyleSheet.create({
-    // The background keeps it readable over an outdated list.
-    spinner: { padding: SPACING.lg, borderRadius: RADIUS.full },
     loading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
 })

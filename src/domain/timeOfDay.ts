@@ -19,7 +19,7 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
 /** True for a time such as `5:30`, which on a 12-hour clock is either AM or PM. `05:30` is not. */
 export function lacksMeridiem(text: string): boolean {
     const time = parseTimeOfDay(text)
-    return time !== null && time.hour <= 12 && !/^\s*0|[ap]/i.test(text)
+    return time !== null && time.hour <= 12 && !text.trim().startsWith('0') && !/[ap]/i.test(text)
 }
 
 /** Like `parseTimeOfDay`, but a time without AM or PM is the one nearer to `nearTime`. */

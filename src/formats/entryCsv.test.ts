@@ -349,9 +349,9 @@ describe('names and notes', () => {
     })
 
     it.each([
-        ['north', 'Spring campaign for the municipa… fxewbo'],
-        ['NORTH', 'Spring campaign for the municipa… fxewbo'],
-        ['south', 'Spring campaign for the municipa… 6razdn'],
+        ['north', 'Spring campaign for the municip… #fxewbo'],
+        ['NORTH', 'Spring campaign for the municip… #fxewbo'],
+        ['south', 'Spring campaign for the municip… #6razdn'],
     ])('shortens an over-long name that ends in %s to %s', (branch, activityName) => {
         expect(parseText(`Spring campaign for the municipal library ${branch}`, '')).toMatchObject({
             rows: [{ activityName }],

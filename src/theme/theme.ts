@@ -6,7 +6,7 @@ export type AppTheme = MD3Theme & { colors: Palette }
 const BLACK = '#000000'
 
 /** `color` is `#RRGGBB`. */
-function appendAlpha(color: string, opacity: number): string {
+export function appendAlpha(color: string, opacity: number): string {
     return (
         color +
         Math.round(opacity * 255)

@@ -22,7 +22,7 @@ function shortenName(name: string): string {
     for (let index = 0; index < key.length; index += 1) {
         hash = (hash * HASH_MULTIPLIER + key.charCodeAt(index)) % HASH_MODULUS
     }
-    const suffix = ` ${hash.toString(36).padStart(HASH_LENGTH, '0')}`
+    const suffix = ` #${hash.toString(36).padStart(HASH_LENGTH, '0')}`
     return shortenText(name, MAX_ACTIVITY_NAME_LENGTH - suffix.length) + suffix
 }
 

@@ -116,5 +116,5 @@ export function EarlierTimeDialog({
 }
 
 const styles = StyleSheet.create({
-    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+    shortcuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs },
 })

@@ -18,7 +18,7 @@ import { EntryList } from './EntryList'
 import { NoEntries } from './NoEntries'
 import { SearchField } from './SearchField'
 import { useEntryPages } from './useEntryPages'
-import { UNFILTERED, useEntryView } from './useEntryView'
+import { hasFilter, UNFILTERED, useEntryView } from './useEntryView'
 
 export function EntriesScreen(): ReactNode {
     const { t, formatter } = useLocalization()
@@ -30,6 +30,11 @@ export function EntriesScreen(): ReactNode {
     const endDate = query.data?.endDate ?? null
     const isListOutdated = query.status === 'ready' && query.data.view.id !== view.id
     const isSearching = view.searchText !== undefined
+    const hasNoEntries =
+        query.data?.days.length === 0 &&
+        !hasFilter(query.data.view) &&
+        endDate === null &&
+        !isSearching
 
     function toggleSearch(): void {
         changeView({ searchText: isSearching ? undefined : '' })
@@ -40,22 +45,24 @@ export function EntriesScreen(): ReactNode {
             title={t('common.tabs.entries')}
             isScrollable={false}
             actions={
-                <>
-                    <IconButton
-                        icon="calendar-search-outline"
-                        label={t('entries.jump')}
-                        isActive={endDate !== null}
-                        onPress={() => {
-                            setIsPickingDate(true)
-                        }}
-                    />
-                    <IconButton
-                        icon="magnify"
-                        label={t('entries.search')}
-                        isActive={isSearching}
-                        onPress={toggleSearch}
-                    />
-                </>
+                !hasNoEntries && (
+                    <>
+                        <IconButton
+                            icon="calendar-search-outline"
+                            label={t('entries.jump')}
+                            isActive={endDate !== null}
+                            onPress={() => {
+                                setIsPickingDate(true)
+                            }}
+                        />
+                        <IconButton
+                            icon="magnify"
+                            label={t('entries.search')}
+                            isActive={isSearching}
+                            onPress={toggleSearch}
+                        />
+                    </>
+                )
             }
             fab={
                 !isSearching && (
@@ -78,12 +85,14 @@ export function EntriesScreen(): ReactNode {
                         onClose={toggleSearch}
                     />
                 )}
-                <ActivityFilter
-                    selectedIds={view.activityIds}
-                    onChange={(activityIds) => {
-                        changeView({ activityIds })
-                    }}
-                />
+                {!hasNoEntries && (
+                    <ActivityFilter
+                        selectedIds={view.activityIds}
+                        onChange={(activityIds) => {
+                            changeView({ activityIds })
+                        }}
+                    />
+                )}
                 {endDate !== null && (
                     <View style={styles.jumpBar}>
                         <Text variant="titleSmall" style={styles.jumpDate}>

@@ -35,7 +35,6 @@ export function ExportSettingsScreen(): ReactNode {
             title={t('exportSettings.title')}
             navigation="back"
             isDirty={isDirty}
-            isSaveDisabled={!isDirty}
             onSave={saveSettings}
         >
             <TextField

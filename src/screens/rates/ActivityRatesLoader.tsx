@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 import { loadActivityRates, type ActivityRates } from '../../actions/payRates'
 import { QueryFallbackScreen } from '../../components/QueryFallbackScreen'
@@ -31,6 +32,12 @@ export function ActivityRatesLoader({
                 icon: 'help-circle-outline',
                 title: t('activities.missing'),
                 message: t('pay.missingActivityMessage'),
+                action: {
+                    label: t('activities.title'),
+                    onPress: () => {
+                        router.dismissTo('/activities')
+                    },
+                },
             }}
         />
     )

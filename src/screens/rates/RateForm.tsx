@@ -81,7 +81,7 @@ export function RateForm({
         <FormScreen
             title={t(editedRate ? 'pay.form.editTitle' : 'pay.form.newTitle')}
             isDirty={isDirty}
-            isSaveDisabled={!isDirty || parsedDraft.status === 'invalid'}
+            isSaveDisabled={parsedDraft.status === 'invalid'}
             isFinished={deletion === 'done'}
             onSave={saveRate}
             actions={

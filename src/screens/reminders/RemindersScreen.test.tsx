@@ -72,7 +72,7 @@ describe('list', () => {
         await pressControl(app, 'switch', 'Extra at 08:30')
 
         expect(
-            screen.getByText(/holds 64 upcoming notifications and this would need 65/),
+            screen.getByText(/holds at most 64 upcoming notifications and this would need 65/),
         ).toBeOnTheScreen()
     })
 
@@ -196,7 +196,7 @@ describe('editor', () => {
         await pressButton(app, 'Save')
 
         expect(
-            screen.getByText(/holds 64 upcoming notifications and this would need 65/),
+            screen.getByText(/holds at most 64 upcoming notifications and this would need 65/),
         ).toBeOnTheScreen()
         expect(app.getPathname()).toBe('/reminder/new')
     })
@@ -247,8 +247,8 @@ describe('clock alerts', () => {
     })
 
     it.each([
-        [/After time on the clock/, '8 h', { shiftReminderMinutes: 480 }],
-        [/After time on a break/, '30 min', { breakReminderMinutes: 30 }],
+        [/Long shift/, '8 h', { shiftReminderMinutes: 480 }],
+        [/Long break/, '30 min', { breakReminderMinutes: 30 }],
     ])('sets %s to %s and asks for permission', async (rowName, choice, expected) => {
         const app = await renderApp({ url: '/clock-alerts' })
         await pressButton(app, rowName)

@@ -13,6 +13,10 @@ import { useQuery } from '../../store/useQuery'
 import { PermissionBanner } from './PermissionBanner'
 import { ReminderCard } from './ReminderCard'
 
+function openNewReminder(): void {
+    router.navigate('/reminder/new')
+}
+
 function ReminderList({ items }: Readonly<{ items: ReminderListItem[] }>): ReactNode {
     const { t } = useLocalization()
     const nowMs = useNow()
@@ -29,6 +33,7 @@ function ReminderList({ items }: Readonly<{ items: ReminderListItem[] }>): React
                     icon="bell-ring-outline"
                     title={t('reminders.empty.title')}
                     message={t('reminders.empty.message')}
+                    action={{ label: t('reminders.empty.action'), onPress: openNewReminder }}
                 />
             )}
             {items.map((item) => (
@@ -53,14 +58,7 @@ export function RemindersScreen(): ReactNode {
     return (
         <Screen
             title={t('common.tabs.reminders')}
-            fab={
-                <Fab
-                    label={t('reminders.add')}
-                    onPress={() => {
-                        router.navigate('/reminder/new')
-                    }}
-                />
-            }
+            fab={<Fab label={t('reminders.add')} onPress={openNewReminder} />}
         >
             <QueryView query={query}>{(items) => <ReminderList items={items} />}</QueryView>
         </Screen>

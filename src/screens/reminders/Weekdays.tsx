@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
         borderColor: 'transparent',
         borderRadius: RADIUS.full,
     },
-    largeBadge: { width: 40, height: 40 },
+    largeBadge: { width: 36, height: 36 },
     // Seven targets need part of the screen's margins on a narrow phone.
     picker: { flexDirection: 'row', marginHorizontal: -SPACING.sm },
     target: { flex: 1, minHeight: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

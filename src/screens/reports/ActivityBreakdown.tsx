@@ -41,7 +41,11 @@ function BreakdownRow({ activity, minutes, share, pay }: Readonly<BreakdownRowPr
         >
             <View style={styles.row}>
                 <ActivityDot color={activity.color} />
-                <Text variant="titleMedium" style={styles.name}>
+                <Text
+                    variant="titleMedium"
+                    android_hyphenationFrequency="normal"
+                    style={styles.name}
+                >
                     {activity.name}
                 </Text>
                 <Text variant="bodyMedium" style={secondaryStyle}>

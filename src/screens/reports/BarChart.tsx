@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     },
     hoursLabel: { minWidth: AXIS_WIDTH, fontSize: 11, letterSpacing: 0 },
     gridLine: { flex: 1, height: 1 },
-    columns: { flexDirection: 'row', marginLeft: AXIS_WIDTH },
+    columns: { flexDirection: 'row', marginLeft: AXIS_WIDTH, marginRight: SPACING.sm },
     axis: { height: LABEL_HEIGHT, marginTop: 6 },
     labelCell: { flex: 1, alignItems: 'center' },
     dateLabel: { position: 'absolute', width: LABEL_WIDTH, textAlign: 'center', letterSpacing: 0 },

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
         gap: SPACING.sm,
     },
-    label: { flexShrink: 1, textAlign: 'center' },
+    label: { flexShrink: 1, paddingVertical: SPACING.xs, lineHeight: 20, textAlign: 'center' },
 })

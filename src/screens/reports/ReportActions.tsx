@@ -86,5 +86,5 @@ export function ReportActions({
 const styles = StyleSheet.create({
     container: { gap: SPACING.md },
     buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-    button: { flexGrow: 1 },
+    button: { flexGrow: 1, minWidth: '45%' },
 })

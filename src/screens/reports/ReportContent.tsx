@@ -40,8 +40,8 @@ export function ReportContent({
                             activityIds={activityIds}
                         />
                     </Section>
-                    <ReportFigures data={data} />
                     <ActivityBreakdown report={report} pay={data.pay} />
+                    <ReportFigures data={data} />
                     {data.weeks.length > 0 && <WeekSubtotals weeks={data.weeks} />}
                     {roundingMin > 0 && (
                         <Caption>{t('reports.rounding', { minutes: roundingMin })}</Caption>

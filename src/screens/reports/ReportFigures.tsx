@@ -5,14 +5,16 @@ import { Figure } from '../../components/Figure'
 import { Section } from '../../components/Section'
 import { useLocalization } from '../../context/localization'
 import { formatDuration, formatSignedDuration, MINUTE_MS } from '../../domain/duration'
+import { containsDate } from '../../domain/periodChoice'
 import { useAppStore } from '../../store/appStore'
 import { SPACING } from '../../theme/tokens'
 
 export function ReportFigures({
-    data: { report, pay, averagePerWorkedDayMs, previousTotalMinutes },
+    data: { period, report, pay, averagePerWorkedDayMs, previousTotalMinutes },
 }: Readonly<{ data: ReportData }>): ReactNode {
     const { t, formatter } = useLocalization()
     const currencyCode = useAppStore((state) => state.settings.currencyCode)
+    const today = useAppStore((state) => state.today)
     const hasOvertime = pay !== null && pay.overtimeMs > 0
     const changeMs = (report.totalMinutes - previousTotalMinutes) * MINUTE_MS
 
@@ -40,7 +42,9 @@ export function ReportFigures({
                 />
                 <Figure
                     style={styles.half}
-                    label={t('reports.change')}
+                    label={t(
+                        containsDate(period, today) ? 'reports.changeSoFar' : 'reports.change',
+                    )}
                     value={formatSignedDuration(changeMs)}
                 />
             </View>

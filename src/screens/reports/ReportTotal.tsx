@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Text } from 'react-native-paper'
+import { Badge } from '../../components/Badge'
 import { useLocalization } from '../../context/localization'
 import { formatMinutes } from '../../domain/duration'
 import type { Report } from '../../domain/report'
@@ -38,14 +39,10 @@ export function ReportTotal({ report }: Readonly<{ report: Report }>): ReactNode
                 </Text>
             </View>
             <View style={styles.details}>
-                {report.isInProgress && (
-                    <Text variant="labelLarge" style={{ color: colors.primary }}>
-                        {t('common.inProgress')}
-                    </Text>
-                )}
                 <Text variant="bodyMedium" style={secondaryStyle}>
                     {t('common.entryCount', buildCountParameters(formatter, report.entryCount))}
                 </Text>
+                {report.isInProgress && <Badge label={t('common.inProgress')} />}
             </View>
         </View>
     )
@@ -64,7 +61,7 @@ const styles = StyleSheet.create({
     details: {
         flexDirection: 'row',
         flexWrap: 'wrap',
-        alignItems: 'baseline',
+        alignItems: 'center',
         columnGap: SPACING.sm,
     },
 })

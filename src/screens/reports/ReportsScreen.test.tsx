@@ -19,7 +19,7 @@ describe('ReportsScreen', () => {
         ['heading', 'Total 10:00'],
         ['group', 'Studio, 2:00'],
         ['group', 'Per worked day 5:00'],
-        ['group', 'Vs. previous period +6:00'],
+        ['group', 'So far vs. previous +6:00'],
         ['button', 'Mon, Jun 8, 8:00'],
     ])('shows the %s "%s" for the current week', async (role, name) => {
         await renderReports()

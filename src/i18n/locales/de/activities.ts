@@ -52,6 +52,6 @@ export const activities: Translation<typeof english> = {
     deleteInUse: 'Eine Tätigkeit mit Einträgen lässt sich archivieren, aber nicht löschen.',
     deleteTitle: '„{{name}}“ löschen?',
     deleteMessage:
-        'Sie hat keine Einträge. Ihre Stundensätze werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
+        'Diese Tätigkeit hat keine Einträge. Zugehörige Stundensätze werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
     deleted: '„{{name}}“ gelöscht',
 }

@@ -53,7 +53,7 @@ export const backup: Translation<typeof english> = {
     preview: {
         title: { file: 'Diese Sicherung verwenden?', replacedData: 'Diese Daten zurückholen?' },
         message:
-            'Stand: {{time}}. Alles auf diesem Telefon wird ersetzt, auch die Einstellungen. Bis zur nächsten Wiederherstellung oder „Alle Daten löschen“ kannst du das rückgängig machen.',
+            'Stand: {{time}}. Alles auf diesem Telefon wird ersetzt, auch die Einstellungen. Du kannst das rückgängig machen, bis du erneut wiederherstellst oder alle Daten löschst.',
         current: 'Jetzt',
         restored: 'Danach',
         rowLabel: '{{label}}: jetzt {{current}}, danach {{restored}}',

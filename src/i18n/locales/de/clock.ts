@@ -35,7 +35,7 @@ export const clock: Translation<typeof english> = {
         resume: 'Nachträglich fortsetzen',
         clockOut: 'Nachträglich ausstempeln',
         clockInMessage: 'Wann hast du mit „{{activity}}“ angefangen?',
-        minutesBack: '−{{minutes}} Min.',
+        minutesBack: '−{{minutes}} min',
         minutesAgo: 'Vor {{minutes}} Minuten',
         duration: 'Das ergibt {{duration}} Arbeitszeit',
         endInFuture: 'Das Ende darf nicht in der Zukunft liegen',
@@ -47,7 +47,7 @@ export const clock: Translation<typeof english> = {
     longBreak: {
         title: 'Hast du weitergearbeitet?',
         message:
-            'Deine Pause dauert schon {{duration}}. Falls nicht, endet deine Schicht um {{time}}.',
+            'Deine Pause dauert schon {{duration}} Std. Falls du nicht weitergearbeitet hast, endet deine Schicht um {{time}}.',
         endShift: 'Nein, Schicht beenden',
         resume: 'Ja, habe ich',
     },
@@ -68,8 +68,8 @@ export const clock: Translation<typeof english> = {
         clockedIn: 'Für {{activity}} eingestempelt',
         resumed: '{{activity}} fortgesetzt',
         switched: 'Zu {{activity}} gewechselt',
-        clockedOut: 'Nach {{duration}} ausgestempelt',
-        breakStarted: 'Pause nach {{duration}} begonnen',
+        clockedOut: 'Nach {{duration}} Std. ausgestempelt',
+        breakStarted: 'Pause nach {{duration}} Std. begonnen',
         shiftEnded: 'Schicht um {{time}} beendet',
     },
     warning: {

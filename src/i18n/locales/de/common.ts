@@ -36,7 +36,7 @@ export const common: Translation<typeof english> = {
     entryCount_other: '{{formattedCount}} Einträge',
     pickTime: 'Uhrzeit wählen: {{label}}',
     invalidTime: 'Gib eine Uhrzeit wie {{example}} ein',
-    meridiemHint: '{{time}}. Ändern mit a oder p',
+    meridiemHint: '{{time}}. Ändern mit am oder pm',
     closeDialog: 'Dialog schließen',
     refreshFailed: 'Aktualisieren fehlgeschlagen. Diese Seite ist vielleicht veraltet.',
     saveFailed: 'Speichern fehlgeschlagen, nichts wurde geändert. Versuche es erneut.',

@@ -5,7 +5,7 @@ export const entries: Translation<typeof english> = {
     add: 'Stunden nachtragen',
     all: 'Alle',
     search: 'Suchen',
-    searchField: 'Notizen und Tätigkeiten',
+    searchField: 'Notiz oder Tätigkeit suchen',
     closeSearch: 'Suche schließen',
     jump: 'Zu Datum springen',
     upToDate: 'Bis {{date}}',

@@ -55,7 +55,7 @@ export const entryForm: Translation<typeof english> = {
         durationError: 'Gib eine Dauer wie 1:30, 1,5 oder 90m ein',
         endsAt: 'Endet um {{time}}',
         endsNextDay: 'Endet am nächsten Tag ({{date}}) um {{time}}',
-        save: '{{duration}} speichern',
+        save: '{{duration}} Std. speichern',
         saved: '{{duration}} für {{date}} nachgetragen',
         noActivityTitle: 'Alle deine Tätigkeiten sind archiviert',
         noActivityMessage:

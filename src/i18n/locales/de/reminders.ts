@@ -5,6 +5,7 @@ export const reminders: Translation<typeof english> = {
     add: 'Erinnerung hinzufügen',
     empty: {
         title: 'Noch keine Erinnerungen',
+        action: 'Erinnerung einrichten',
         message: 'Lass dich per Mitteilung oder Alarm ans Ein- und Ausstempeln erinnern.',
     },
     delivery: { alarm: 'Alarm', notification: 'Mitteilung' },
@@ -20,7 +21,7 @@ export const reminders: Translation<typeof english> = {
     syncFailed:
         'Eine Erinnerung oder Mitteilung ließ sich nicht einrichten. Prüfe deine Erinnerungen.',
     limitExceeded:
-        'Dein Telefon speichert {{maxCount}} anstehende Mitteilungen, nötig wären {{requiredCount}}. Jeder Tag einer Erinnerung zählt einzeln. Entferne Tage oder schalte eine Erinnerung aus.',
+        'Dein Telefon speichert höchstens {{maxCount}} anstehende Mitteilungen, nötig wären {{requiredCount}}. Jeder Tag einer Erinnerung zählt einzeln. Entferne Tage oder schalte eine Erinnerung aus.',
     permission: {
         denied: 'Mitteilungen sind ausgeschaltet, daher erreichen dich keine Erinnerungen.',
         undetermined:
@@ -62,8 +63,8 @@ export const reminders: Translation<typeof english> = {
         status: 'Statusmitteilung',
         statusHint: 'Lautlos, mit Tasten für Ausstempeln und Pause',
         oneOffSection: 'Einmalig erinnern',
-        shift: 'Nach Arbeitszeit',
-        break: 'Nach Pausenzeit',
+        shift: 'Lange Schicht',
+        break: 'Lange Pause',
         hint: 'Als Arbeitszeit zählt deine ganze Schicht ohne Pausen. Eine Erinnerung entfällt, wenn du ausstempelst, Pause machst oder weiterarbeitest.',
     },
     duration: {

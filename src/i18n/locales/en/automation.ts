@@ -2,7 +2,7 @@ export const automation = {
     title: 'Automation links',
     summary: 'Clock with NFC tags, Shortcuts or Tasker',
     enable: 'Use automation links',
-    enableHint: 'Opening a link clocks you in or out at once',
+    enableHint: 'Opening a link clocks you in or out immediately',
     explanation:
         'Write a link to an NFC tag and tap it with your phone, or let iOS Shortcuts or Tasker open it when you arrive or leave.',
     links: 'Tap a link to copy it',

@@ -43,7 +43,8 @@ export const clock = {
     },
     longBreak: {
         title: 'Did you go back to work?',
-        message: 'You have been on a break for {{duration}}. If not, your shift ends at {{time}}.',
+        message:
+            'Your break has lasted {{duration}} h. If you didn’t go back, your shift ends at {{time}}.',
         endShift: 'No, end shift',
         resume: 'Yes, I did',
     },
@@ -65,7 +66,7 @@ export const clock = {
         resumed: 'Resumed {{activity}}',
         switched: 'Switched to {{activity}}',
         clockedOut: 'Clocked out after {{duration}}',
-        breakStarted: 'Break started after {{duration}}',
+        breakStarted: 'Break started after {{duration}} of work',
         shiftEnded: 'Shift ended at {{time}}',
     },
     warning: {

@@ -33,7 +33,7 @@ export const common = {
     entryCount_other: '{{formattedCount}} entries',
     pickTime: 'Pick a time: {{label}}',
     invalidTime: 'Type a time like {{example}}',
-    meridiemHint: '{{time}}. Add a or p to change',
+    meridiemHint: '{{time}}. Type am or pm to change',
     closeDialog: 'Close dialog',
     refreshFailed: 'Couldn’t refresh, so this screen may be out of date.',
     saveFailed: 'Couldn’t save, so nothing was changed. Try again.',

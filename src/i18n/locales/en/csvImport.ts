@@ -127,7 +127,7 @@ export const csvImport = {
         nameShortened: 'The activity name is too long and will be shortened: {{value}}',
         noteShortened: 'The note is too long and will lose its end: {{value}}',
         breakCentered:
-            'The break ({{value}}) has no time, so it goes in the middle, between two entries.',
+            'The break ({{value}}) has no start time, so it goes in the middle, between two entries.',
         durationRounded:
             'The duration ({{value}}) differs a little from the start and end, which are used instead.',
     },

@@ -7,7 +7,7 @@ export const deletion = {
         entries: 'All entries, with their notes and locations',
         activities: 'Activities, hourly rates and daily targets',
         reminders: 'Reminders and their notifications',
-        settings: 'Settings, and the data kept by a restore',
+        settings: 'Settings, and the copy kept to undo a restore',
     },
     turnsOff: 'Automatic backup and automation links will be turned off too.',
     backUpFirst: 'Back up first',

@@ -21,7 +21,7 @@ export const pay = {
         effectiveDateHint: 'Entries that start before this day are not affected.',
         replacesRate: 'Saving replaces the rate that starts on this day.',
         overtime: 'Weekly overtime',
-        overtimeDescription: 'Pay more above a number of hours a week',
+        overtimeDescription: 'A higher rate after a set number of hours a week',
         threshold: 'Hours a week before overtime',
         thresholdError: 'Type hours like 40, up to 168',
         multiplier: 'Overtime multiplier',

@@ -2,6 +2,7 @@ export const reminders = {
     add: 'Add reminder',
     empty: {
         title: 'No reminders yet',
+        action: 'Set a reminder',
         message: 'Get a nudge or an alarm when it’s time to clock in or out.',
     },
     delivery: { alarm: 'Alarm', notification: 'Notification' },
@@ -16,7 +17,7 @@ export const reminders = {
     notScheduled: 'Your phone didn’t accept this reminder, so it won’t go off.',
     syncFailed: 'A reminder or notification couldn’t be set. Check the Reminders tab.',
     limitExceeded:
-        'Your phone holds {{maxCount}} upcoming notifications and this would need {{requiredCount}}. Each day of a reminder counts as one, so remove some days or turn a reminder off.',
+        'Your phone holds at most {{maxCount}} upcoming notifications and this would need {{requiredCount}}. Each day of a reminder counts as one, so remove some days or turn a reminder off.',
     permission: {
         denied: 'Notifications are turned off, so reminders can’t reach you.',
         undetermined: 'Hourmark needs your permission to show reminders and your clock status.',
@@ -57,8 +58,8 @@ export const reminders = {
         status: 'Status notification',
         statusHint: 'Silent, with buttons to clock out or take a break',
         oneOffSection: 'Remind me once',
-        shift: 'After time on the clock',
-        break: 'After time on a break',
+        shift: 'Long shift',
+        break: 'Long break',
         hint: 'Time on the clock adds up your whole shift, without its breaks. A reminder is canceled when you clock out, take a break or resume.',
     },
     duration: {

@@ -14,6 +14,7 @@ export const reports = {
     chart: 'Hours over the period',
     average: 'Per worked day',
     change: 'Vs. previous period',
+    changeSoFar: 'So far vs. previous',
     earnings: 'Earnings',
     overtime: 'Overtime',
     overtimeDuration: '{{duration}} overtime',
