@@ -12,9 +12,9 @@ for (const { meridiem, expectedText } of [
 ]) {
     test(`the dial picks ${expectedText}`, async ({ page, preview }) => {
         await preview.open('/reminder/new')
+        await page.getByRole('textbox', { name: 'Time' }).fill(`9 ${meridiem}`)
         await page.getByRole('button', { name: 'Pick a time: Time' }).click()
 
-        await page.getByRole('button', { name: meridiem, exact: true }).click({ force: true })
         await tapDial(page, '12')
         await tapDial(page, '15')
         await page.getByRole('button', { name: 'OK' }).click()

@@ -9,7 +9,7 @@ test('store listing', async ({ page, preview, t, capture }) => {
         entries: [
             buildEntry({ start: '2026-06-12 12:45', end: null, note: 'Checkout page review' }),
         ],
-        settings: { use24h: true, isStatusNotificationEnabled: false },
+        settings: { use24h: true, startingBalanceMinutes: 97, isStatusNotificationEnabled: false },
         device: { notificationPermission: 'granted' },
     })
     await page.getByText(/^[+−]\d+:\d\d$/).waitFor()

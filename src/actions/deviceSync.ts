@@ -134,10 +134,15 @@ export function clearNotifications(context: ActionContext): Promise<void> {
 
 /** Syncs now, after each commit and on foreground. Returns the function that stops it. */
 export function startDeviceSync(context: ActionContext, onFailure: () => void): () => void {
+    function handleError(): void {
+        // If the database is what failed, the visible screen says so; blaming reminders would mislead.
+        context.repository.settings.exists().then(onFailure, () => undefined)
+    }
+
     function requestSync(mode: SyncMode): void {
         runSync(context, mode).then((hasNewFailure) => {
             if (hasNewFailure) onFailure()
-        }, onFailure)
+        }, handleError)
     }
 
     const unsubscribeFromCommits = context.repository.subscribe((changedTables) => {

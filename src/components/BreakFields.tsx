@@ -33,7 +33,11 @@ export function BreakFields({ value, onChange, error }: Readonly<BreakFieldsProp
         <>
             <FieldRow>
                 <WallTimeField {...startProps} hasError={error !== null} />
-                <WallTimeField {...endProps} hasError={error !== null} />
+                <WallTimeField
+                    {...endProps}
+                    startTime={startProps.value.time}
+                    hasError={error !== null}
+                />
             </FieldRow>
             <ClockChangeNotice {...startProps} />
             <ClockChangeNotice {...endProps} />

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react'
 import { useLocalization } from '../context/localization'
-import { lacksMeridiem, parseTimeOfDay, parseTwelveHourTime } from '../domain/timeOfDay'
+import { addHours, lacksMeridiem, parseTimeOfDay, parseTwelveHourTime } from '../domain/timeOfDay'
 import type { TimeOfDay } from '../domain/types'
 import { useAppTheme } from '../theme/theme'
 import type { FieldProps } from './FieldFrame'
@@ -13,23 +13,30 @@ interface TimeFieldProps extends FieldProps {
     value: TimeOfDay | null
     /** Null while the text is empty or not a time. The field shows that error itself. */
     onChange: (time: TimeOfDay | null) => void
+    /** For an end: a time typed without AM or PM is the next one after this. */
+    startTime?: TimeOfDay | null
 }
 
 const NOON = { hour: 12, minute: 0 }
 const EXAMPLE_TIME = { hour: 17, minute: 30 }
 
 /** A time that is typed, or picked on a dial. */
-export function TimeField({ value, onChange, ...fieldProps }: Readonly<TimeFieldProps>): ReactNode {
+export function TimeField({
+    value,
+    onChange,
+    startTime,
+    ...fieldProps
+}: Readonly<TimeFieldProps>): ReactNode {
     const { t, formatter } = useLocalization()
     const { colors } = useAppTheme()
     const [isFocused, setIsFocused] = useState(false)
     const [timeAtFocus, setTimeAtFocus] = useState(value)
     const [isPicking, setIsPicking] = useState(false)
 
+    // Without a start, the 12 hours around the field's previous time are the likelier ones.
+    const afterTime = startTime ?? addHours(timeAtFocus ?? NOON, -6)
     const parseText = (typedText: string): TimeOfDay | null =>
-        formatter.is24Hour
-            ? parseTimeOfDay(typedText)
-            : parseTwelveHourTime(typedText, timeAtFocus ?? NOON)
+        formatter.is24Hour ? parseTimeOfDay(typedText) : parseTwelveHourTime(typedText, afterTime)
     const formatValue = (time: TimeOfDay | null): string =>
         time === null ? '' : formatter.formatTimeOfDay(time)
     const [text, setTypedText] = useTypedText(formatValue(value), (typedText) =>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react'
 import { useLocalization } from '../context/localization'
 import { resolveWallTime } from '../domain/wallTime'
-import { OCCURRENCES, type WallTimeInput } from '../domain/wallTimeInput'
+import { OCCURRENCES, type TimeInput, type WallTimeInput } from '../domain/wallTimeInput'
 import { Notice } from './Notice'
 import { Segments } from './Segments'
 import { TimeField } from './TimeField'
@@ -18,13 +18,15 @@ export function WallTimeField({
     value,
     onChange,
     hasError = false,
-}: Readonly<WallTimeProps & { hasError?: boolean }>): ReactNode {
+    startTime,
+}: Readonly<WallTimeProps & { hasError?: boolean; startTime?: TimeInput['time'] }>): ReactNode {
     const { t } = useLocalization()
     const isSkipped = value.time !== null && resolveWallTime(value.date, value.time).length === 0
     return (
         <TimeField
             label={label}
             value={value.time}
+            startTime={startTime}
             error={hasError || isSkipped}
             hint={value.time === null ? t('entryForm.timeRequired') : undefined}
             onChange={(time) => {

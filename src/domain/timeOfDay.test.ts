@@ -23,15 +23,17 @@ describe('parseTimeOfDay', () => {
 
 describe('parseTwelveHourTime', () => {
     it.each([
-        ['5', 15, 17],
-        ['9', 11, 9],
-        ['2', 9, 14],
-        ['11:30', 0, 23],
+        ['5', 9, 17],
+        ['9:30', 9, 9],
+        ['2:30', 14, 14],
+        ['6:30', 22, 6],
+        ['7', 7, 19],
+        ['7', 19, 7],
         ['12:15', 23, 0],
-        ['5a', 15, 5],
-        ['05:00', 15, 5],
-        ['17:00', 5, 17],
-    ])('reads "%s" near hour %i as hour %i', (text, nearHour, expectedHour) => {
-        expect(parseTwelveHourTime(text, { hour: nearHour, minute: 0 })?.hour).toBe(expectedHour)
+        ['5a', 9, 5],
+        ['05:00', 9, 5],
+        ['17:00', 18, 17],
+    ])('reads "%s" after hour %i as hour %i', (text, afterHour, expectedHour) => {
+        expect(parseTwelveHourTime(text, { hour: afterHour, minute: 0 })?.hour).toBe(expectedHour)
     })
 })

@@ -1,5 +1,7 @@
 import type { TimeOfDay } from './types'
 
+const DAY_MINUTES = 24 * 60
+
 const TIME_PATTERN = /^(\d{1,2})(?:[:.h ]?(\d{2}))? ?(?:([ap])\.? ?(?:m\.?)?)?$/
 
 /** Reads `9`, `930`, `09:30`, `9.30`, `9h30` or `9:30 pm`. Returns null for other text. */
@@ -22,12 +24,22 @@ export function lacksMeridiem(text: string): boolean {
     return time !== null && time.hour <= 12 && !text.trim().startsWith('0') && !/[ap]/i.test(text)
 }
 
-/** Like `parseTimeOfDay`, but a time without AM or PM is the one nearer to `nearTime`. */
-export function parseTwelveHourTime(text: string, nearTime: TimeOfDay): TimeOfDay | null {
+/** Like `parseTimeOfDay`, but a time without AM or PM is its first occurrence after `afterTime`. */
+export function parseTwelveHourTime(text: string, afterTime: TimeOfDay): TimeOfDay | null {
     const time = parseTimeOfDay(text)
     if (time === null || !lacksMeridiem(text)) return time
 
-    const hoursApart = Math.abs(time.hour - nearTime.hour)
-    const isOtherHalfNearer = Math.min(hoursApart, 24 - hoursApart) > 6
-    return isOtherHalfNearer ? { ...time, hour: (time.hour + 12) % 24 } : time
+    const minutesAfter =
+        (getMinuteOfDay(time) - getMinuteOfDay(afterTime) + DAY_MINUTES) % DAY_MINUTES
+    const isFirstOccurrence = minutesAfter > 0 && minutesAfter <= DAY_MINUTES / 2
+    return isFirstOccurrence ? time : addHours(time, 12)
+}
+
+/** Wraps around midnight. */
+export function addHours(time: TimeOfDay, hourCount: number): TimeOfDay {
+    return { ...time, hour: (time.hour + hourCount + 24) % 24 }
+}
+
+export function getMinuteOfDay({ hour, minute }: TimeOfDay): number {
+    return hour * 60 + minute
 }

@@ -1,5 +1,6 @@
 import { HOUR_MS } from './duration'
 import { addDays, getLocalDate } from './localDate'
+import { getMinuteOfDay } from './timeOfDay'
 import type { LocalDate, TimeOfDay } from './types'
 import { getTimeOfDay, resolveWallTime } from './wallTime'
 
@@ -33,10 +34,6 @@ export function getInputInstant({ date, time, occurrence }: WallTimeInput): numb
     if (instants.length < 2) return instants[0] ?? null
     if (occurrence === null) return null
     return occurrence === 'first' ? Math.min(...instants) : Math.max(...instants)
-}
-
-function getMinuteOfDay({ hour, minute }: TimeOfDay): number {
-    return hour * 60 + minute
 }
 
 /** Dates `input` on the day of `anchor`, or on the next day if its time is earlier than the anchor's. */

@@ -97,7 +97,11 @@ describe('restoring', () => {
         ['truncated', (text) => text.slice(0, -50), /its end is missing/],
         ['foreign', () => 'Date,Activity', /not an Hourmark backup/],
         ['newer', (text) => text.replace('"version": 1', '"version": 2'), /newer version/],
-        ['damaged', (text) => text.replace('40.74171', '140'), /\(entries, no\. 1, inLat\)/],
+        [
+            'damaged',
+            (text) => text.replace('40.74171', '140'),
+            /\(entries, no\. 1, field “inLat”\)/,
+        ],
         ['incomplete', (text) => text.replace('"settings"', '"other"'), /\(settings\)/],
     ])('names the cause for a %s file', async (_kind, damageText, expectedText) => {
         await renderPickedFile(damageText(await createBackupText()))

@@ -22,6 +22,7 @@ export function describeRefusal({ t }: Localization, refusal: RestoreRefusal): s
     }
     const { section, itemNumber, field } = refusal.path
     const item = itemNumber === null ? null : t('backup.path.item', { itemNumber })
-    const path = [t(`backup.path.${section}`), item, field].filter((part) => part !== null)
+    const fieldText = field === null ? null : t('backup.path.field', { field })
+    const path = [t(`backup.path.${section}`), item, fieldText].filter((part) => part !== null)
     return t(`backup.refusal.${refusal.cause}`, { path: path.join(', ') })
 }

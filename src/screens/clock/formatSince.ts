@@ -9,7 +9,8 @@ export function formatSince(
     today: LocalDate,
 ): string {
     const date = getLocalDate(startAt)
-    const time = formatter.formatTime(startAt)
+    // A no-break space keeps AM or PM on the line of its time.
+    const time = formatter.formatTime(startAt).replace(' ', '\u00a0')
     return date === today
         ? t('clock.since', { time })
         : t('clock.sinceDate', { date: formatter.formatDate(date, 'monthDay'), time })

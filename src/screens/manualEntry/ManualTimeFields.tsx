@@ -97,7 +97,11 @@ export function ManualTimeFields({
             <FieldRow>
                 <WallTimeField {...startProps} hasError={isStartError(error)} />
                 {form.endMode === 'endTime' ? (
-                    <WallTimeField {...endProps} hasError={isEndError(error)} />
+                    <WallTimeField
+                        {...endProps}
+                        startTime={startProps.value.time}
+                        hasError={isEndError(error)}
+                    />
                 ) : (
                     <DurationField form={form} hasError={isEndError(error)} onChange={onChange} />
                 )}

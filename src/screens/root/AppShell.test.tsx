@@ -34,6 +34,22 @@ describe('launch', () => {
     })
 })
 
+describe('a database that becomes unreadable', () => {
+    it('is not reported as a reminder failure', async () => {
+        const app = await renderApp()
+        app.services.database.onStatement = () => {
+            throw new Error('disk I/O error')
+        }
+
+        app.services.lifecycle.emit('foreground')
+        await app.advanceTime(0)
+
+        expect(screen.getByRole('alert')).toHaveTextContent(
+            'Couldn’t refresh, so this screen may be out of date.',
+        )
+    })
+})
+
 describe('a screen that throws', () => {
     it('is replaced by an error screen', async () => {
         const app = await renderApp()

@@ -53,7 +53,7 @@ export const backup: Translation<typeof english> = {
     preview: {
         title: { file: 'Diese Sicherung verwenden?', replacedData: 'Diese Daten zurückholen?' },
         message:
-            'Stand: {{time}}. Alles auf diesem Telefon wird ersetzt, auch die Einstellungen. Du kannst das rückgängig machen, bis du erneut wiederherstellst oder alle Daten löschst.',
+            'Stand: {{time}}. Alle deine Daten in Hourmark werden ersetzt, auch die Einstellungen. Du kannst das rückgängig machen, bis du erneut wiederherstellst oder alle Daten löschst.',
         current: 'Jetzt',
         restored: 'Danach',
         rowLabel: '{{label}}: jetzt {{current}}, danach {{restored}}',
@@ -65,9 +65,9 @@ export const backup: Translation<typeof english> = {
         firstStartAt: 'Erster Eintrag',
         lastStartAt: 'Letzter Eintrag',
         newerEntries_one:
-            '{{formattedCount}} Eintrag auf diesem Telefon ist neuer und wird ebenfalls ersetzt.',
+            '{{formattedCount}} Eintrag auf diesem Telefon ist neuer und wird entfernt.',
         newerEntries_other:
-            '{{formattedCount}} Einträge auf diesem Telefon sind neuer und werden ebenfalls ersetzt.',
+            '{{formattedCount}} Einträge auf diesem Telefon sind neuer und werden entfernt.',
         openEntry: 'Beim Sichern warst du eingestempelt. Dieser Eintrag läuft danach weiter.',
         confirm: 'Ersetzen',
     },
@@ -96,6 +96,7 @@ export const backup: Translation<typeof english> = {
     },
     path: {
         item: 'Nr. {{itemNumber}}',
+        field: 'Feld „{{field}}“',
         version: 'Version',
         createdAt: 'Erstellungszeit',
         settings: 'Einstellungen',

@@ -133,7 +133,8 @@ export const csvImport: Translation<typeof english> = {
         morningAssumed:
             '{{value}} wird als Uhrzeit am Morgen gelesen. Ist der Nachmittag gemeint, schreibe sie im 24-Stunden-Format.',
         totalsRow: 'Das ist eine Summenzeile und kein Eintrag.',
-        nameShortened: 'Der Name der Tätigkeit ist zu lang und wird gekürzt: {{value}}',
+        nameShortened:
+            '„{{value}}“ ist zu lang. Der Name wird gekürzt und erhält zur Unterscheidung ein Kürzel.',
         noteShortened: 'Die Notiz ist zu lang und wird am Ende gekürzt: {{value}}',
         breakCentered:
             'Die Pause ({{value}}) hat keine Uhrzeit und kommt deshalb in die Mitte, zwischen zwei Einträge.',

@@ -17,7 +17,7 @@ export const reports: Translation<typeof english> = {
     chart: 'Stunden im Zeitraum',
     average: 'Pro Arbeitstag',
     change: 'Ggü. Vorzeitraum',
-    changeSoFar: 'Bisher ggü. vorher',
+    changeSoFar: 'Bisher ggü. Vorzeitraum',
     earnings: 'Verdienst',
     overtime: 'Überstunden',
     overtimeDuration: '{{duration}} Überstunden',

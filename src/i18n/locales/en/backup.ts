@@ -49,7 +49,7 @@ export const backup = {
     preview: {
         title: { file: 'Restore this backup?', replacedData: 'Bring back this data?' },
         message:
-            'Saved {{time}}. It replaces everything on this phone, settings included. You can undo that until the next restore or “Delete all data”.',
+            'Saved {{time}}. It replaces all your data in Hourmark, settings included. You can undo that until the next restore or “Delete all data”.',
         current: 'Now',
         restored: 'After',
         rowLabel: '{{label}}: now {{current}}, afterwards {{restored}}',
@@ -60,10 +60,9 @@ export const backup = {
         dailyTargetCount: 'Daily targets',
         firstStartAt: 'First entry',
         lastStartAt: 'Last entry',
-        newerEntries_one:
-            '{{formattedCount}} entry on this phone is newer and will be replaced too.',
+        newerEntries_one: '{{formattedCount}} entry on this phone is newer and will be removed.',
         newerEntries_other:
-            '{{formattedCount}} entries on this phone are newer and will be replaced too.',
+            '{{formattedCount}} entries on this phone are newer and will be removed.',
         openEntry: 'You were clocked in when it was saved, so that entry will be running again.',
         confirm: 'Replace',
     },
@@ -91,6 +90,7 @@ export const backup = {
     },
     path: {
         item: 'no. {{itemNumber}}',
+        field: 'field “{{field}}”',
         version: 'version',
         createdAt: 'creation time',
         settings: 'settings',

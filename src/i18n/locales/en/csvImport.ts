@@ -124,7 +124,8 @@ export const csvImport = {
     warnings: {
         morningAssumed: '{{value}} is read as AM. If it is in the afternoon, add PM in the file.',
         totalsRow: 'This is a totals row, not an entry.',
-        nameShortened: 'The activity name is too long and will be shortened: {{value}}',
+        nameShortened:
+            '“{{value}}” is too long. It is shortened and gets a code that keeps it apart from similar names.',
         noteShortened: 'The note is too long and will lose its end: {{value}}',
         breakCentered:
             'The break ({{value}}) has no start time, so it goes in the middle, between two entries.',
