@@ -8,8 +8,6 @@ const PREVIEW_URL = `http://localhost:${PORT}`
 export default defineConfig({
     testDir: 'e2e',
     testIgnore: 'screenshots/**',
-    // Each run empties its output directory, so concurrent runs need one each.
-    outputDir: process.env.E2E_OUTPUT_DIRECTORY ?? 'test-results',
     // The first page load waits for Metro to compile the app.
     timeout: 240_000,
     expect: { timeout: 20_000 },

@@ -59,6 +59,6 @@ const styles = StyleSheet.create({
         rowGap: SPACING.md,
         paddingVertical: SPACING.md,
     },
-    half: { minWidth: '50%' },
+    half: { width: '50%', justifyContent: 'flex-end', paddingHorizontal: SPACING.sm },
     whole: { minWidth: '100%' },
 })
