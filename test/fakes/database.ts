@@ -10,12 +10,12 @@ export interface TestDatabase extends Database {
 /** Real SQLite behind the interface that expo-sqlite has on a phone. */
 export function openTestDatabase(path = ':memory:'): TestDatabase {
     const connection = new Libsql(path)
-    const writeStatements = new Map<string, Libsql.Statement>()
+    const statements = new Map<string, Libsql.Statement>()
 
-    // libsql cannot finalize a statement as expo-sqlite does, so a bulk insert would accumulate statements in memory.
-    function getWriteStatement(sql: string): Libsql.Statement {
-        const statement = writeStatements.get(sql) ?? connection.prepare(sql)
-        writeStatements.set(sql, statement)
+    // Queries are reused as in the Expo adapter. Writes are too, because libsql cannot finalize a statement.
+    function getStatement(sql: string): Libsql.Statement {
+        const statement = statements.get(sql) ?? connection.prepare(sql)
+        statements.set(sql, statement)
         return statement
     }
 
@@ -32,9 +32,9 @@ export function openTestDatabase(path = ':memory:'): TestDatabase {
             execute(sql, () => {
                 connection.exec(sql)
             }),
-        runAsync: (sql, parameters) => execute(sql, () => getWriteStatement(sql).run(parameters)),
+        runAsync: (sql, parameters) => execute(sql, () => getStatement(sql).run(parameters)),
         getAllAsync: <Row>(sql: string, parameters: SqlValue[]) =>
-            execute(sql, () => connection.prepare(sql).all(parameters) as Row[]),
+            execute(sql, () => getStatement(sql).all(parameters) as Row[]),
         close() {
             connection.close()
         },
